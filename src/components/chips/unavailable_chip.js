@@ -1,0 +1,96 @@
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileX from 'lucide-react-native/icons/file-x';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {ActivityIndicator, View} from 'react-native';
+import {TOUCH_TARGET} from '../../theme/metrics';
+import {createStyleHook, useColors} from '../../theme/theme_context';
+import {AppText} from '../controls/app_text';
+import {Button} from '../controls/button';
+import {Icon} from '../controls/icon';
+import {MenuButton} from '../controls/menu_button';
+import {Card} from '../layout/card';
+
+const TYPE_NAMES = {audio: 'Recording', tab: 'Tab'};
+
+const STATUS_CONTENT = {
+  loading: {title: 'Loading…'},
+  downloading: {title: 'Downloading from iCloud…'},
+  missing: {title: 'Missing file', icon: FileX},
+  damaged: {
+    title: 'Can’t open this file',
+    icon: TriangleAlert,
+    retryLabel: 'Retry',
+  },
+  'not-downloaded': {
+    title: 'In iCloud',
+    icon: CloudDownload,
+    retryLabel: 'Download',
+  },
+  offline: {title: 'Not downloaded yet', icon: CloudOff, retryLabel: 'Retry'},
+};
+
+/**
+ * The chip of a token whose file cannot be shown. `status` is a key of
+ * STATUS_CONTENT, and `message` names the cause.
+ */
+export function UnavailableChip({
+  type,
+  status,
+  message,
+  menuActions,
+  isSelected,
+  onRetry,
+}) {
+  const styles = useStyles();
+  const colors = useColors();
+  const {title, icon, retryLabel} = STATUS_CONTENT[status];
+  return (
+    <Card style={[styles.chip, isSelected && styles.selected]}>
+      <View style={styles.disc}>
+        {icon ? (
+          <Icon icon={icon} color="textSecondary" size={20} />
+        ) : (
+          <ActivityIndicator color={colors.textSecondary} />
+        )}
+      </View>
+      <View style={styles.titles}>
+        <AppText variant="secondary" isStrong>
+          {title}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {message ?? TYPE_NAMES[type]}
+        </AppText>
+      </View>
+      {retryLabel && onRetry && <Button label={retryLabel} onPress={onRetry} />}
+      {menuActions.length > 0 && (
+        <MenuButton
+          label={`${TYPE_NAMES[type]} options`}
+          icon={Ellipsis}
+          color="textSecondary"
+          actions={menuActions}
+        />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  chip: {
+    padding: 8,
+    paddingRight: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  selected: {borderColor: colors.accent},
+  disc: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    borderRadius: TOUCH_TARGET / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.fill,
+  },
+  titles: {flex: 1, paddingHorizontal: 10},
+}));

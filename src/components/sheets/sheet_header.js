@@ -1,0 +1,38 @@
+import {StyleSheet, View} from 'react-native';
+import {TEXT_MARGIN} from '../../theme/metrics';
+import {AppText} from '../controls/app_text';
+
+/** The title row of a sheet, with `children` as its buttons. */
+export function SheetHeader({title, subtitle, children}) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <AppText
+          variant="sheetTitle"
+          role="heading"
+          numberOfLines={2}
+          isCompact>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" color="textSecondary">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 56,
+    paddingVertical: 6,
+    paddingLeft: TEXT_MARGIN,
+    paddingRight: 12,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  titles: {flex: 1},
+});

@@ -1,0 +1,6 @@
+import {LargeHeader} from '../../components/layout/large_header';
+import {Screen} from '../../components/layout/screen';
+
+export function NoteIndexScreen() {
+  return <Screen header={<LargeHeader title="Notes" />} />;
+}

@@ -1,0 +1,5 @@
+export function createAudioServices() {
+  return {};
+}
+
+export async function startAudioServices() {}

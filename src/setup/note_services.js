@@ -1,0 +1,5 @@
+export function createNoteServices() {
+  return {};
+}
+
+export async function startNoteServices() {}

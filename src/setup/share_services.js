@@ -1,0 +1,5 @@
+export function createShareServices() {
+  return {};
+}
+
+export async function startShareServices() {}

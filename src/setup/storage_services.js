@@ -1,0 +1,7 @@
+import {StorageRoot} from '../storage/StorageRoot';
+
+export function createStorageServices(device, {fileSystem}) {
+  return {storageRoot: new StorageRoot({fileSystem})};
+}
+
+export async function startStorageServices() {}
