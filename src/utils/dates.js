@@ -1,49 +1,64 @@
 import dayjs from 'dayjs';
 
 const RECENT_DAY_COUNT = 7;
-// A 12-hour time with AM or PM reads the same in every region.
-const TIME_FORMAT = 'h:mm A';
 
-/**
- * Returns the period that contains `timestamp`: its `heading`, the `format` of
- * a date under that heading, and its `start`. A future time counts as today.
- */
-export function getPeriod(timestamp, now = Date.now()) {
-  const today = dayjs(now).startOf('day');
-  const recentPeriod = [
-    {heading: 'Today', format: TIME_FORMAT, start: today.valueOf()},
-    {
-      heading: 'Yesterday',
-      format: TIME_FORMAT,
-      start: today.subtract(1, 'day').valueOf(),
-    },
-    {
-      heading: `Previous ${RECENT_DAY_COUNT} days`,
-      format: 'dddd',
-      start: today.subtract(RECENT_DAY_COUNT, 'day').valueOf(),
-    },
-  ].find(({start}) => timestamp >= start);
-  if (recentPeriod) {
-    return recentPeriod;
+export function getStartOfToday() {
+  return dayjs().startOf('day').valueOf();
+}
+
+/** Counts calendar days. A future `timestamp` counts as today. */
+function countDaysAgo(timestamp, now) {
+  const day = dayjs(timestamp).startOf('day');
+  return Math.max(dayjs(now).startOf('day').diff(day, 'day'), 0);
+}
+
+// Unlike dayjs, the platform knows whether the user's clock has 12 or 24 hours.
+function formatTime(timestamp) {
+  return new Date(timestamp).toLocaleTimeString(undefined, {
+    hour: 'numeric',
+    minute: '2-digit',
+  });
+}
+
+/** Tells whether the name of the month identifies it without a year. */
+function isMonthUnambiguous(timestamp, now) {
+  return !dayjs(timestamp).isBefore(dayjs(now).subtract(11, 'month'), 'month');
+}
+
+/** Returns "Today", "Yesterday", "Previous 7 days", "December" or "May 2025". */
+export function formatDateHeading(timestamp, now = Date.now()) {
+  const dayCount = countDaysAgo(timestamp, now);
+  if (dayCount <= 1) {
+    return dayCount === 0 ? 'Today' : 'Yesterday';
   }
-  const month = dayjs(timestamp).startOf('month');
-  const isWithinYear = today.startOf('month').diff(month, 'month') < 12;
-  return {
-    heading: month.format(isWithinYear ? 'MMMM' : 'MMMM YYYY'),
-    format: isWithinYear ? 'D MMM' : 'D MMM YYYY',
-    start: month.valueOf(),
-  };
+  if (dayCount <= RECENT_DAY_COUNT) {
+    return `Previous ${RECENT_DAY_COUNT} days`;
+  }
+  return dayjs(timestamp).format(
+    isMonthUnambiguous(timestamp, now) ? 'MMMM' : 'MMMM YYYY',
+  );
 }
 
-/** Returns "9:41 AM", "Friday" or "28 Dec", for a row under its period's heading. */
+/** Returns "9:41", "Friday" or "28 Dec", to show under formatDateHeading. */
 export function formatRowDate(timestamp, now = Date.now()) {
-  return dayjs(timestamp).format(getPeriod(timestamp, now).format);
+  const dayCount = countDaysAgo(timestamp, now);
+  if (dayCount <= 1) {
+    return formatTime(timestamp);
+  }
+  // Seven days ago has today's weekday.
+  if (dayCount < RECENT_DAY_COUNT) {
+    return dayjs(timestamp).format('dddd');
+  }
+  return dayjs(timestamp).format(
+    isMonthUnambiguous(timestamp, now) ? 'D MMM' : 'D MMM YYYY',
+  );
 }
 
-/** Returns "Today, 9:41 AM", "Yesterday, 9:41 AM" or "28 Dec 2026, 9:41 AM". */
+/** Returns "Today, 9:41", "Yesterday, 9:41" or "28 Dec 2026, 9:41". */
 export function formatEditedAt(timestamp, now = Date.now()) {
-  const {heading, format} = getPeriod(timestamp, now);
-  const date = dayjs(timestamp);
-  const day = format === TIME_FORMAT ? heading : date.format('D MMM YYYY');
-  return `${day}, ${date.format(TIME_FORMAT)}`;
+  const day =
+    countDaysAgo(timestamp, now) <= 1
+      ? formatDateHeading(timestamp, now)
+      : dayjs(timestamp).format('D MMM YYYY');
+  return `${day}, ${formatTime(timestamp)}`;
 }
