@@ -1,0 +1,54 @@
+import {useState} from 'react';
+import {ScrollView} from 'react-native-actions-sheet';
+import {
+  findTuningPreset,
+  formatTuning,
+  TUNING_PRESETS,
+} from '../../formats/tunings';
+import {Button} from '../controls/button';
+import {ListRow} from '../layout/list_row';
+import {SheetHeader} from '../sheets/sheet_header';
+import {CustomTuningForm} from './custom_tuning_form';
+
+/** Picks a preset or a custom tuning, and passes it to `onClose`. */
+export function TuningSheet({tuning, onClose}) {
+  const [isCustomizing, setIsCustomizing] = useState(false);
+  const currentPreset = findTuningPreset(tuning);
+
+  if (isCustomizing) {
+    return (
+      <CustomTuningForm
+        initialTuning={tuning}
+        onSubmit={onClose}
+        onCancel={() => setIsCustomizing(false)}
+      />
+    );
+  }
+  return (
+    <>
+      <SheetHeader title="Tuning">
+        <Button label="Cancel" variant="quiet" onPress={() => onClose()} />
+      </SheetHeader>
+      <ScrollView>
+        {TUNING_PRESETS.map((preset, index) => (
+          <ListRow
+            key={preset.name}
+            title={preset.name}
+            subtitle={formatTuning(preset.tuning)}
+            isChecked={preset === currentPreset}
+            isFirst={index === 0}
+            onPress={() => onClose(preset.tuning)}
+          />
+        ))}
+        <ListRow
+          title="Custom"
+          subtitle={
+            currentPreset ? 'Set each string’s pitch' : formatTuning(tuning)
+          }
+          isChecked={currentPreset ? undefined : true}
+          onPress={() => setIsCustomizing(true)}
+        />
+      </ScrollView>
+    </>
+  );
+}
