@@ -1,5 +1,7 @@
-export function createShareServices() {
-  return {};
+import {ShareSheet} from '../api/ShareSheet';
+
+export function createShareServices(device, {fileSystem}) {
+  return {shareSheet: new ShareSheet({Share: device.Share, fileSystem})};
 }
 
 export async function startShareServices() {}

@@ -1,0 +1,48 @@
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import FileMusic from 'lucide-react-native/icons/file-music';
+import Guitar from 'lucide-react-native/icons/guitar';
+import {ScrollView} from 'react-native-actions-sheet';
+import {formatDuration} from '../../utils/duration';
+import {Button} from '../controls/button';
+import {ListRow} from '../layout/list_row';
+import {SheetHeader} from '../sheets/sheet_header';
+
+function getRows({token, name, durationMs, problem}) {
+  if (token.type === 'audio') {
+    const subtitle = problem ?? `Recording, ${formatDuration(durationMs)}`;
+    return [{format: 'file', icon: AudioLines, title: name, subtitle}];
+  }
+  const textRow = {format: 'text', icon: Guitar, title: name};
+  return problem
+    ? [{...textRow, subtitle: problem}]
+    : [
+        {...textRow, subtitle: 'Tab as text'},
+        {format: 'file', icon: FileMusic, title: name, subtitle: 'Tab file'},
+      ];
+}
+
+/** Lists `mediaItems`, and closes with the chosen {token, format}. */
+export function MediaPickerSheet({mediaItems, onClose}) {
+  return (
+    <>
+      <SheetHeader title="Recording or tab">
+        <Button label="Cancel" variant="quiet" onPress={() => onClose()} />
+      </SheetHeader>
+      <ScrollView>
+        {mediaItems.flatMap((item, itemIndex) =>
+          getRows(item).map(({format, ...row}, rowIndex) => (
+            <ListRow
+              key={`${itemIndex}.${format}`}
+              {...row}
+              isFirst={itemIndex === 0 && rowIndex === 0}
+              isDisabled={
+                !item.isAvailable || (item.problem && format === 'text')
+              }
+              onPress={() => onClose({token: item.token, format})}
+            />
+          )),
+        )}
+      </ScrollView>
+    </>
+  );
+}

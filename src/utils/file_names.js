@@ -1,0 +1,31 @@
+const MAX_STEM_BYTES = 180;
+// Windows forbids these characters, and its device names as a whole stem.
+const FORBIDDEN_CHARACTERS = /[\p{Cc}\p{Cs}\ufffd/\\:*?"<>|]/gu;
+const DEVICE_NAME_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)$/i;
+
+/** Returns the lower-case extension of `fileName` without its dot, or ''. */
+export function getExtension(fileName) {
+  return /\.([^./]+)$/.exec(fileName)?.[1].toLowerCase() ?? '';
+}
+
+export function removeExtension(fileName) {
+  return fileName.replace(/\.[^./]+$/, '');
+}
+
+/** Turns `text` into a readable file name stem that every desktop system accepts. */
+export function toPortableStem(text) {
+  const characters = Array.from(
+    text.replace(FORBIDDEN_CHARACTERS, '-').replace(/^[\s.]+/, ''),
+  ).slice(0, MAX_STEM_BYTES);
+  const encoder = new TextEncoder();
+  while (encoder.encode(characters.join('')).length > MAX_STEM_BYTES) {
+    characters.pop();
+  }
+  const stem = characters.join('').replace(/[\s.]+$/, '') || 'Untitled';
+  return DEVICE_NAME_PATTERN.test(stem) ? `${stem}_` : stem;
+}
+
+export function toPortableFileName(fileName) {
+  const [, stem, extension] = /^(.*?)((?:\.tab)?\.\w+)?$/s.exec(fileName);
+  return toPortableStem(stem) + (extension ?? '');
+}
