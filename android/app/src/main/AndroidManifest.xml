@@ -30,6 +30,7 @@
                 <category android:name="android.intent.category.DEFAULT" />
                 <data android:scheme="content" />
                 <data android:mimeType="application/json" />
+                <data android:mimeType="application/octet-stream" />
                 <data android:mimeType="application/x-zip-compressed" />
                 <data android:mimeType="application/zip" />
                 <data android:mimeType="audio/m4a" />
