@@ -1,5 +1,7 @@
-export function createAudioServices() {
-  return {};
+import {AudioEngine} from '../api/AudioEngine';
+
+export function createAudioServices(device) {
+  return {audioEngine: new AudioEngine(device)};
 }
 
 export async function startAudioServices() {}

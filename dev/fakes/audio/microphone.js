@@ -1,0 +1,44 @@
+const SILENCE_DB = -160;
+const MUSIC_CONSTRAINTS = {
+  autoGainControl: false,
+  echoCancellation: false,
+  noiseSuppression: false,
+};
+
+/** The browser's microphone, for the fake recorder. */
+export function createBrowserMicrophone() {
+  let stream, recorder, context, analyser;
+
+  return {
+    async open() {
+      stream = await navigator.mediaDevices.getUserMedia({
+        audio: MUSIC_CONSTRAINTS,
+      });
+      context = new AudioContext();
+      analyser = context.createAnalyser();
+      context.createMediaStreamSource(stream).connect(analyser);
+      recorder = new MediaRecorder(stream);
+      recorder.start();
+    },
+
+    getLevelDb() {
+      const samples = new Float32Array(analyser.fftSize);
+      analyser.getFloatTimeDomainData(samples);
+      const energy = samples.reduce((sum, sample) => sum + sample ** 2, 0);
+      return Math.max(SILENCE_DB, 10 * Math.log10(energy / samples.length));
+    },
+
+    /** Resolves to the captured samples at `sampleRate`. */
+    async close(sampleRate) {
+      const {data} = await new Promise(resolve => {
+        recorder.ondataavailable = resolve;
+        recorder.stop();
+      });
+      stream.getTracks().forEach(track => track.stop());
+      context.close();
+      const decoder = new OfflineAudioContext({length: 1, sampleRate});
+      const buffer = await decoder.decodeAudioData(await data.arrayBuffer());
+      return buffer.getChannelData(0);
+    },
+  };
+}

@@ -1,0 +1,124 @@
+import {AppError} from '../utils/errors';
+import {KeyedQueue} from '../utils/keyed_queue';
+import {toFileUrl} from '../utils/paths';
+
+// The default is the hardware rate at creation, which is 16 kHz during a call.
+const SAMPLE_RATE = 48000;
+
+/**
+ * The shared audio context and the system's audio session. One holder at a
+ * time may use them: a recording, its playback or a tab.
+ */
+export class AudioEngine {
+  context = null;
+  holder = null;
+  sessionQueue = new KeyedQueue();
+
+  constructor({AudioContext, AudioManager}) {
+    this.AudioContext = AudioContext;
+    this.AudioManager = AudioManager;
+    AudioManager.addSystemEventListener('interruption', ({type}) => {
+      if (type === 'began') {
+        this.revokeHolder();
+      }
+    });
+    AudioManager.addSystemEventListener('routeChange', ({reason}) => {
+      // A recording continues on the built-in microphone.
+      if (reason === 'OldDeviceUnavailable' && !this.holder?.isRecording) {
+        this.revokeHolder();
+      }
+    });
+  }
+
+  get isHeld() {
+    return this.holder !== null;
+  }
+
+  /**
+   * Makes the caller the only source of sound, and resolves to {context,
+   * release}. `onRevoked` runs on the next acquire, on an interruption and when
+   * headphones are unplugged, possibly before this promise resolves.
+   */
+  async acquire(onRevoked) {
+    const release = await this.replaceHolder({onRevoked}, () =>
+      this.getContext().resume(),
+    );
+    return {context: this.context, release};
+  }
+
+  /** Frees the session for the recorder, and resolves to {release}. */
+  async acquireForRecording(onRevoked) {
+    const release = await this.replaceHolder(
+      {onRevoked, isRecording: true},
+      () => this.deactivateSession(),
+    );
+    return {release};
+  }
+
+  /** Resolves to the whole file as an AudioBuffer at the context's rate. */
+  decodeFile(absolutePath) {
+    // Android release builds read a plain path as a bundled asset.
+    return this.getContext().decodeAudioData(toFileUrl(absolutePath));
+  }
+
+  getContext() {
+    this.context ??= new this.AudioContext({sampleRate: SAMPLE_RATE});
+    return this.context;
+  }
+
+  async replaceHolder(holder, prepareSession) {
+    const previousHolder = this.holder;
+    if (previousHolder?.isRecording) {
+      throw new AppError(
+        'the audio session is held by a recording',
+        'Stop recording first.',
+      );
+    }
+    this.holder = holder;
+    previousHolder?.onRevoked();
+    try {
+      await this.sessionQueue.run('session', async () => {
+        await prepareSession();
+        // On Android this also takes the audio focus from other apps.
+        this.AudioManager.observeAudioInterruptions(true);
+      });
+    } catch (error) {
+      this.releaseHolder(holder);
+      throw error;
+    }
+    return () => this.releaseHolder(holder);
+  }
+
+  revokeHolder() {
+    const {holder} = this;
+    holder?.onRevoked();
+    // A recording releases the session itself, once its file is finalized.
+    if (holder && !holder.isRecording) {
+      this.releaseHolder(holder);
+    }
+  }
+
+  releaseHolder(holder) {
+    if (this.holder !== holder) {
+      return;
+    }
+    this.holder = null;
+    this.sessionQueue.run('session', async () => {
+      if (!this.isHeld) {
+        this.AudioManager.observeAudioInterruptions(false);
+        await this.deactivateSession();
+      }
+    });
+  }
+
+  // The library configures the iOS session only while it believes that the
+  // session is inactive, and the recorder changes it without telling the library.
+  async deactivateSession() {
+    try {
+      await this.context?.suspend();
+      await this.AudioManager.setAudioSessionActivity(false);
+    } catch {
+      // iOS refuses while audio is draining. The next holder activates it anyway.
+    }
+  }
+}
