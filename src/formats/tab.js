@@ -53,7 +53,7 @@ export function getTabDisplayName({name}) {
   return name.replace(/\s+/g, ' ').trim() || 'Untitled tab';
 }
 
-export function isColumnEmpty(column) {
+function isColumnEmpty(column) {
   return column.frets.every(fret => fret === null);
 }
 
@@ -82,15 +82,17 @@ export function findBarRange(columns, columnIndex) {
   return {start, end};
 }
 
-/** Returns the columns up to the end of the last bar that has a fret. */
-export function trimEmptyBars(columns) {
+/** Counts the columns up to the end of the last bar that has a fret. */
+export function countUsedColumns(columns) {
   let lastIndex = columns.length - 1;
   while (lastIndex >= 0 && isColumnEmpty(columns[lastIndex])) {
     lastIndex -= 1;
   }
-  return lastIndex < 0
-    ? []
-    : columns.slice(0, findBarRange(columns, lastIndex).end);
+  return lastIndex < 0 ? 0 : findBarRange(columns, lastIndex).end;
+}
+
+export function trimEmptyBars(columns) {
+  return columns.slice(0, countUsedColumns(columns));
 }
 
 /**
