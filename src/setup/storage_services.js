@@ -1,7 +1,39 @@
+import {autorun} from 'mobx';
+import {ICloudContainer} from '../api/ICloudContainer';
+import {LocationJournal} from '../storage/LocationJournal';
+import {StorageLocations} from '../storage/StorageLocations';
 import {StorageRoot} from '../storage/StorageRoot';
+import {buildLocationBanner} from '../stores/location_messages';
+import {LocationStore} from '../stores/LocationStore';
 
-export function createStorageServices(device, {fileSystem}) {
-  return {storageRoot: new StorageRoot({fileSystem})};
+const BANNER_KEY = 'location';
+
+export function createStorageServices(device, services) {
+  const {fileSystem, lifecycle, messageStore, settingsStore} = services;
+  const container = new ICloudContainer(device);
+  const locations = new StorageLocations({fileSystem, container});
+  const storageRoot = new StorageRoot({localDriver: locations.localDriver});
+  const locationStore = new LocationStore({
+    storageRoot,
+    locations,
+    journal: new LocationJournal({keyValueStorage: device.AsyncStorage}),
+    settingsStore,
+    messageStore,
+  });
+
+  lifecycle.onForeground(() => locationStore.refresh());
+  storageRoot.onFailure(() => locationStore.checkForLostICloud());
+  autorun(() => {
+    const banner = buildLocationBanner(locationStore);
+    if (banner) {
+      messageStore.setBanner(BANNER_KEY, banner);
+    } else {
+      messageStore.clearBanner(BANNER_KEY);
+    }
+  });
+  return {storageRoot, locationStore};
 }
 
-export async function startStorageServices() {}
+export function startStorageServices({locationStore}) {
+  return locationStore.start();
+}

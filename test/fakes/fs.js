@@ -111,7 +111,8 @@ function createOperations(fs, volume, isAndroid) {
 /**
  * A fake of @dr.pogodin/react-native-fs over `volume`, with the behaviour of
  * `platform`. Set `intercept(operation, ...args)` to observe, delay or fail
- * calls, and `freeSpace` to change what getFSInfo reports.
+ * calls, `freeSpace` to change what getFSInfo reports, and `unreachablePath` to
+ * hide a directory.
  */
 export function createFakeFs({platform, volume}) {
   const fs = {
@@ -119,12 +120,19 @@ export function createFakeFs({platform, volume}) {
     CachesDirectoryPath: CACHE_PATH,
     freeSpace: 32e9,
     intercept: null,
+    unreachablePath: null,
   };
   const operations = createOperations(fs, volume, platform === 'android');
   for (const [name, runOperation] of Object.entries(operations)) {
     fs[name] = async (...args) => {
       try {
         await fs.intercept?.(name, ...args);
+        if (fs.unreachablePath && args[0]?.startsWith(fs.unreachablePath)) {
+          if (name === 'exists') {
+            return false;
+          }
+          throw new Error(`no file or directory at path ${args[0]}`);
+        }
         return await runOperation(...args);
       } catch (error) {
         // The library reports unrelated failures with this one code.

@@ -1,0 +1,47 @@
+import {StyleSheet, View} from 'react-native';
+import {LOCATION_NAMES} from '../../stores/location_messages';
+import {createStyleHook} from '../../theme/theme_context';
+import {AppText} from '../controls/app_text';
+import {ProgressBar} from '../controls/progress_bar';
+
+/** The row of a Card that shows the location store's `progress`. */
+export function MoveProgress({progress}) {
+  const styles = useStyles();
+  const {destination, phase, doneCount, totalCount} = progress;
+  const label = {
+    prepare: 'Getting ready…',
+    download: 'Downloading from iCloud…',
+    move: `Moving to ${LOCATION_NAMES[destination]}…`,
+  }[phase];
+  return (
+    <View style={styles.row}>
+      <View style={styles.texts}>
+        <AppText variant="secondary" aria-live="polite" style={styles.label}>
+          {label}
+        </AppText>
+        {totalCount > 0 && (
+          <AppText variant="secondary" color="textSecondary" isTabular>
+            {doneCount} of {totalCount}
+          </AppText>
+        )}
+      </View>
+      <ProgressBar
+        label={label}
+        fraction={totalCount > 0 ? doneCount / totalCount : 0}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  row: {
+    paddingHorizontal: 16,
+    paddingTop: 12,
+    paddingBottom: 16,
+    gap: 8,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
+  },
+  texts: {flexDirection: 'row', gap: 12},
+  label: {flex: 1},
+}));

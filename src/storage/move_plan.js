@@ -1,0 +1,122 @@
+import {MEDIA_DIRECTORY, UUID_SOURCE} from '../formats/tokens';
+import {createId} from '../utils/ids';
+import {joinPath} from '../utils/paths';
+
+const TOKEN_FILE_PATTERN = new RegExp(`^${UUID_SOURCE}(\\.m4a|\\.tab\\.json)$`);
+
+function getCollisionKey(name) {
+  return name.normalize('NFC').toLowerCase();
+}
+
+/** The names in one directory of the destination, present and planned. */
+class DirectoryNames {
+  constructor(path, existingEntries, incomingEntries) {
+    this.path = path;
+    this.existingEntries = new Map(
+      existingEntries.map(entry => [getCollisionKey(entry.name), entry]),
+    );
+    this.claimedKeys = new Set();
+    this.usedKeys = new Set(
+      [...existingEntries, ...incomingEntries].map(({name}) =>
+        getCollisionKey(name),
+      ),
+    );
+  }
+
+  /**
+   * Returns {path, existingEntry} for an incoming entry. An `existingEntry` has
+   * the same name and kind; any other collision gives a numbered path.
+   */
+  claimPath({name, isDirectory}) {
+    const key = getCollisionKey(name);
+    const existingEntry = this.existingEntries.get(key);
+    const isOtherKind =
+      existingEntry && existingEntry.isDirectory !== isDirectory;
+    if (this.claimedKeys.has(key) || isOtherKind) {
+      return {path: this.reserveAlternativePath(name)};
+    }
+    this.claimedKeys.add(key);
+    const path = joinPath(this.path, existingEntry?.name ?? name);
+    return {path, existingEntry};
+  }
+
+  /** A recording or tab gets a new id, so that the app still lists it. */
+  reserveAlternativePath(name) {
+    if (this.path === MEDIA_DIRECTORY && TOKEN_FILE_PATTERN.test(name)) {
+      return joinPath(
+        this.path,
+        name.replace(TOKEN_FILE_PATTERN, `${createId()}$1`),
+      );
+    }
+    for (let number = 2; ; number += 1) {
+      const candidate = name.replace(/(\.[^.]*)?$/, ` ${number}$1`);
+      if (!this.usedKeys.has(getCollisionKey(candidate))) {
+        this.usedKeys.add(getCollisionKey(candidate));
+        return joinPath(this.path, candidate);
+      }
+    }
+  }
+}
+
+// Dot entries, such as the directory of a recording in progress, do not move.
+async function listVisibleEntries(driver, path) {
+  const entries = await driver.listDirectory(path);
+  return entries.filter(({name}) => !name.startsWith('.'));
+}
+
+/** Resolves to the entries of all files that a move would take from `driver`. */
+export async function listMovableFiles(driver, directoryPath = '') {
+  const files = [];
+  for (const entry of await listVisibleEntries(driver, directoryPath)) {
+    const path = joinPath(directoryPath, entry.name);
+    files.push(
+      entry.isDirectory ? await listMovableFiles(driver, path) : entry,
+    );
+  }
+  return files.flat();
+}
+
+/**
+ * Resolves to the steps that merge the `source` driver's tree into that of
+ * `destination`: {directories, files}. Parents precede their children, and media
+ * precedes notes, so that no note arrives before the files that it references.
+ */
+export async function planMove(source, destination) {
+  const directories = [];
+  const files = [];
+
+  async function planDirectory(sourcePath, destinationPath, isExisting) {
+    const entries = await listVisibleEntries(source, sourcePath);
+    const names = new DirectoryNames(
+      destinationPath,
+      isExisting ? await destination.listDirectory(destinationPath) : [],
+      entries,
+    );
+    for (const entry of entries) {
+      const {path, existingEntry} = names.claimPath(entry);
+      const step = {
+        entry,
+        existingEntry,
+        sourcePath: joinPath(sourcePath, entry.name),
+        destinationPath: path,
+        isMedia: sourcePath === MEDIA_DIRECTORY,
+        reserveAlternativePath: () => names.reserveAlternativePath(entry.name),
+      };
+      if (entry.isDirectory) {
+        directories.push(step);
+        await planDirectory(step.sourcePath, path, Boolean(existingEntry));
+      } else {
+        files.push(step);
+      }
+    }
+  }
+
+  await planDirectory('', '', true);
+  return {
+    directories,
+    files: [
+      ...files.filter(({isMedia}) => isMedia),
+      ...files.filter(({isMedia}) => !isMedia),
+    ],
+  };
+}

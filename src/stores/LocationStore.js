@@ -1,0 +1,229 @@
+import {action, makeObservable, observableRef} from 'mobx';
+import {KeyedQueue} from '../utils/keyed_queue';
+import {describeFinishedMove} from './location_messages';
+
+/**
+ * The storage location in effect, and the changes between the two. `status` is:
+ *
+ * - 'normal'
+ * - 'fallback': iCloud is chosen but unavailable, so the local root is in effect
+ * - 'icloud-returned': it is available again, and files were written meanwhile
+ * - 'move-incomplete': the other location still has files of an unfinished move
+ * - 'resuming': that move is running again
+ */
+export class LocationStore {
+  location = 'local';
+  status = 'normal';
+  isICloudAvailable = false;
+  /** {destination, phase, doneCount, totalCount} during a move, else null. */
+  progress = null;
+  queue = new KeyedQueue();
+
+  constructor({storageRoot, locations, journal, settingsStore, messageStore}) {
+    this.storageRoot = storageRoot;
+    this.locations = locations;
+    this.journal = journal;
+    this.settingsStore = settingsStore;
+    this.messageStore = messageStore;
+    this.isICloudSupported = locations.isICloudSupported;
+    makeObservable(this, {
+      location: observableRef,
+      status: observableRef,
+      isICloudAvailable: observableRef,
+      progress: observableRef,
+      setState: action,
+    });
+  }
+
+  get label() {
+    if (this.location === 'icloud') {
+      return 'iCloud';
+    }
+    return this.isICloudSupported ? 'On this iPhone' : 'On this phone';
+  }
+
+  /** Differs from `location` while the local root replaces iCloud. */
+  get chosenLocation() {
+    return this.isICloudSupported
+      ? (this.journal.entry.moveDestination ??
+          this.settingsStore.values.storageLocation)
+      : 'local';
+  }
+
+  /** Opens the storage root. An unfinished move resumes in the background. */
+  async start() {
+    await this.journal.load();
+    const {driver, ...state} = await this.resolveLocation();
+    this.storageRoot.open(driver);
+    this.setState({...state, location: driver.location});
+    // Without the marker file, only an empty root is hidden from Files.
+    await this.locations.writeMarkerFile().catch(() => {});
+    if (this.canResumeMove()) {
+      this.resumeMove();
+    }
+  }
+
+  /** Follows iCloud's availability. Resolves after every earlier change. */
+  refresh() {
+    return this.enqueue(async () => {
+      const wasAvailable = this.isICloudAvailable;
+      await this.applyLocation();
+      if (!wasAvailable && this.canResumeMove()) {
+        await this.runResumedMove(this.chosenLocation);
+      }
+    });
+  }
+
+  /** A failed file operation can be the first sign that iCloud has gone. */
+  async checkForLostICloud() {
+    if (this.location === 'icloud') {
+      await this.refresh();
+    }
+  }
+
+  /** Resolves to the number of files that a switch would move. */
+  async countFiles() {
+    return (await this.locations.listFiles(this.location)).length;
+  }
+
+  switchLocation(location, {shouldMoveFiles}) {
+    return this.enqueue(() =>
+      shouldMoveFiles ? this.runMove(location) : this.runSwitch(location),
+    );
+  }
+
+  /** Moves what the other location still has to the chosen one. */
+  resumeMove() {
+    return this.enqueue(() => this.runResumedMove(this.chosenLocation));
+  }
+
+  async enqueue(task) {
+    await this.storageRoot.ready;
+    try {
+      await this.queue.run('location', task);
+    } catch (error) {
+      this.messageStore.showError(
+        error,
+        'Couldn’t finish changing the storage location. No file was lost.',
+      );
+    }
+  }
+
+  canResumeMove() {
+    return this.status === 'move-incomplete' && this.isICloudAvailable;
+  }
+
+  /** Resolves to the {driver, status, isICloudAvailable} that should apply. */
+  async resolveLocation() {
+    const {localDriver} = this.locations;
+    const {moveDestination} = this.journal.entry;
+    const status = moveDestination ? 'move-incomplete' : 'normal';
+    if (this.chosenLocation === 'local') {
+      const isICloudAvailable = await this.locations.isICloudAvailable();
+      return {driver: localDriver, status, isICloudAvailable};
+    }
+    const driver = await this.locations.getDriver('icloud').catch(() => null);
+    if (!driver) {
+      await this.recordFallback();
+      return {
+        driver: localDriver,
+        status: 'fallback',
+        isICloudAvailable: false,
+      };
+    }
+    // Returning at once would hide those files, so the user decides first.
+    return !moveDestination && (await this.hasFallbackFiles())
+      ? {
+          driver: localDriver,
+          status: 'icloud-returned',
+          isICloudAvailable: true,
+        }
+      : {driver, status, isICloudAvailable: true};
+  }
+
+  async recordFallback() {
+    const {entry} = this.journal;
+    if (entry.fallbackStartedAt === null) {
+      await this.journal.writeOrKeep({...entry, fallbackStartedAt: Date.now()});
+    }
+  }
+
+  async hasFallbackFiles() {
+    const {fallbackStartedAt} = this.journal.entry;
+    if (fallbackStartedAt === null) {
+      return false;
+    }
+    // A root that cannot be listed may hold new files.
+    const hasFiles = await this.locations.listFiles('local').then(
+      files => files.some(file => file.modifiedAt >= fallbackStartedAt),
+      () => true,
+    );
+    if (!hasFiles) {
+      await this.journal.writeOrKeep({});
+    }
+    return hasFiles;
+  }
+
+  async applyLocation() {
+    if (
+      this.status === 'fallback' &&
+      (await this.locations.isICloudAvailable())
+    ) {
+      // Edits that are still pending count as written during the fallback.
+      await this.storageRoot.savePendingEdits();
+    }
+    const {driver, ...state} = await this.resolveLocation();
+    const hasChanged = driver.location !== this.location;
+    this.setState({...state, location: driver.location});
+    if (hasChanged) {
+      await (state.status === 'fallback'
+        ? this.storageRoot.replaceLostDriver(driver)
+        : this.storageRoot.changeDriver(driver));
+    }
+  }
+
+  async runSwitch(location) {
+    // Rejects before any change if the location is unavailable.
+    await this.locations.getDriver(location);
+    await this.journal.write({});
+    await this.settingsStore.update({storageLocation: location});
+    await this.applyLocation();
+  }
+
+  runResumedMove(location) {
+    this.setState({status: 'resuming'});
+    return this.runMove(location);
+  }
+
+  async runMove(destination) {
+    const setProgress = step =>
+      this.setState({progress: {destination, ...step}});
+    setProgress({phase: 'prepare', doneCount: 0, totalCount: 0});
+    try {
+      const mover = await this.locations.createMover(destination, setProgress);
+      await mover.downloadFiles();
+      await this.journal.write({moveDestination: destination});
+      const isStored = await this.settingsStore.update({
+        storageLocation: destination,
+      });
+      this.setState({location: destination});
+      await this.storageRoot.changeDriver(mover.destination, () =>
+        mover.moveFiles(),
+      );
+      // Until the setting is stored, only the journal names the new location.
+      if (isStored) {
+        await this.journal.write({});
+      }
+      this.messageStore.showToast(
+        describeFinishedMove(destination, mover.collisionCounts),
+      );
+    } finally {
+      this.setState({progress: null});
+      await this.applyLocation();
+    }
+  }
+
+  setState(fields) {
+    Object.assign(this, fields);
+  }
+}
