@@ -1,5 +1,42 @@
-export function createNoteServices() {
-  return {};
+import {MediaFiles} from '../storage/MediaFiles';
+import {NoteFiles} from '../storage/NoteFiles';
+import {DirectoryStore} from '../stores/DirectoryStore';
+import {MediaIndex} from '../stores/MediaIndex';
+import {MediaStore} from '../stores/MediaStore';
+import {NoteCreator} from '../stores/NoteCreator';
+import {NoteImporter} from '../stores/NoteImporter';
+import {NoteIndex} from '../stores/NoteIndex';
+import {NoteStore} from '../stores/NoteStore';
+import {NoteSynchronizer} from '../stores/NoteSynchronizer';
+import {OpenDocuments} from '../stores/OpenDocuments';
+import {RootRefresher} from '../stores/RootRefresher';
+
+export function createNoteServices(device, services) {
+  const {storageRoot, messageStore, lifecycle} = services;
+
+  // Each class takes its collaborators from those constructed before it.
+  const parts = {storageRoot, messageStore};
+  parts.noteFiles = new NoteFiles(parts);
+  parts.mediaFiles = new MediaFiles(parts);
+  parts.mediaIndex = new MediaIndex(parts);
+  parts.noteIndex = new NoteIndex(parts);
+  parts.noteCreator = new NoteCreator(parts);
+  parts.noteImporter = new NoteImporter(parts);
+  parts.synchronizer = new NoteSynchronizer(parts);
+  parts.openDocuments = new OpenDocuments(parts);
+  parts.refresher = new RootRefresher(parts);
+  const mediaStore = new MediaStore(parts);
+  const noteStore = new NoteStore({...parts, mediaStore});
+
+  lifecycle.onLeaveForeground(() => parts.openDocuments.saveAll());
+  lifecycle.onForeground(() => noteStore.rescan());
+  storageRoot.onBeforeChange(() => parts.openDocuments.saveAll());
+  storageRoot.onChange(() => noteStore.rescan());
+
+  return {noteStore, mediaStore, directoryStore: new DirectoryStore(parts)};
 }
 
-export async function startNoteServices() {}
+/** Resolves once the first notes can be shown. Indexing continues afterwards. */
+export function startNoteServices({noteStore}) {
+  return noteStore.rescan();
+}

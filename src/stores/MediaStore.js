@@ -1,0 +1,136 @@
+import {computed, makeObservable} from 'mobx';
+import {MAX_NOTE_BYTES} from '../formats/note_content';
+import {formatTokenMarker, MEDIA_DIRECTORY} from '../formats/tokens';
+import {withUserMessage} from '../utils/app_errors';
+import {Emitter} from '../utils/emitter';
+import {AppError} from '../utils/errors';
+
+/** Which notes use which recordings and tabs, and their deletion. */
+export class MediaStore {
+  beforeDeleteEmitter = new Emitter();
+  deleteEmitter = new Emitter();
+
+  constructor({noteFiles, mediaFiles, noteIndex, mediaIndex, openDocuments}) {
+    this.noteFiles = noteFiles;
+    this.mediaFiles = mediaFiles;
+    this.noteIndex = noteIndex;
+    this.mediaIndex = mediaIndex;
+    this.openDocuments = openDocuments;
+    makeObservable(this, {orphanTokens: computed});
+  }
+
+  /** The media that no note references, or null while any note is unread. */
+  get orphanTokens() {
+    if (!this.noteIndex.isEveryNoteRead) {
+      return null;
+    }
+    const usedMarkers = new Set(
+      [...this.noteIndex.notes, ...this.openDocuments.all].flatMap(({tokens}) =>
+        tokens.map(formatTokenMarker),
+      ),
+    );
+    return [...this.mediaIndex.tokens.values()].filter(
+      token => !usedMarkers.has(formatTokenMarker(token)),
+    );
+  }
+
+  /** `listener(token)` is awaited before the files of `token` are deleted. */
+  onBeforeDelete(listener) {
+    return this.beforeDeleteEmitter.subscribe(listener);
+  }
+
+  onDelete(listener) {
+    return this.deleteEmitter.subscribe(listener);
+  }
+
+  /** Call it after creating the file of `token`. */
+  registerMedia(token) {
+    this.mediaIndex.add(token);
+  }
+
+  /** Returns the recording's label or the tab's name, or ''. */
+  getMediaName(token) {
+    return this.mediaIndex.getName(token);
+  }
+
+  setMediaName(token, name) {
+    this.mediaIndex.setName(token, name);
+  }
+
+  /**
+   * Deletes the files of `token` unless a note other than `ignoredNote` uses it.
+   * Resolves to {isDeleted, referencingNotes}.
+   */
+  async deleteMedia(token, {ignoredNote} = {}) {
+    const ignoredDocument = this.openDocuments.findDocument(ignoredNote);
+    await this.refreshReferences();
+    // After a conflict, the edit that removed the token is in the copy.
+    const editedNote = ignoredDocument?.note ?? ignoredNote;
+    const referencingNotes = this.findReferencingNotes(token).filter(
+      note => note !== editedNote,
+    );
+    const isDeleted = referencingNotes.length === 0;
+    if (isDeleted) {
+      await this.removeFiles(token);
+    }
+    return {isDeleted, referencingNotes};
+  }
+
+  /** Deletes those of `tokens` that no note uses. Resolves to how many remain. */
+  async deleteUnreferencedMedia(tokens) {
+    if (tokens.length === 0) {
+      return 0;
+    }
+    await this.refreshReferences();
+    const unusedTokens = tokens.filter(
+      token => this.findReferencingNotes(token).length === 0,
+    );
+    for (const token of unusedTokens) {
+      await this.removeFiles(token);
+    }
+    return tokens.length - unusedTokens.length;
+  }
+
+  /** Saves and rescans, and rejects if a note on this device cannot be checked. */
+  async refreshReferences() {
+    await this.openDocuments.saveAll();
+    await this.noteFiles
+      .runExclusive(() => this.noteIndex.scan())
+      .catch(() => {});
+    await this.noteIndex.waitUntilComplete();
+
+    const {status, listing, indexer} = this.noteIndex;
+    // A file over the size limit never becomes readable, so it cannot block.
+    const hasUncheckedNotes =
+      status === 'error' ||
+      listing.unreadablePaths.some(path => path !== MEDIA_DIRECTORY) ||
+      [...indexer.failedNotes].some(note => note.entry.size <= MAX_NOTE_BYTES);
+    if (hasUncheckedNotes) {
+      throw new AppError(
+        'media references are unknown because a note is unreadable',
+        'Some notes couldn’t be read, so no recording or tab was deleted.',
+      );
+    }
+  }
+
+  findReferencingNotes(token) {
+    const hasToken = ({tokens}) =>
+      tokens.some(({type, id}) => type === token.type && id === token.id);
+    return [
+      ...new Set([
+        ...this.noteIndex.notes.filter(hasToken),
+        ...this.openDocuments.all.filter(hasToken).map(({note}) => note),
+      ]),
+    ];
+  }
+
+  async removeFiles(token) {
+    await this.beforeDeleteEmitter.emit(token);
+    await withUserMessage(
+      this.noteFiles.runExclusive(() => this.mediaFiles.remove(token)),
+      `Couldn’t delete the ${token.type === 'audio' ? 'recording' : 'tab'}.`,
+    );
+    this.mediaIndex.remove(token);
+    await this.deleteEmitter.emit(token);
+  }
+}

@@ -1,0 +1,56 @@
+import {assertNoteSize, parseNoteContent} from '../formats/note_content';
+import {
+  getFileStem,
+  normalizeTitle,
+  sanitizeFileName,
+} from '../formats/note_names';
+import {AppError} from '../utils/errors';
+import {joinPath} from '../utils/paths';
+
+/** Adds Markdown files from outside the root without replacing any note. */
+export class NoteImporter {
+  constructor({noteFiles, noteIndex, noteCreator}) {
+    this.noteFiles = noteFiles;
+    this.noteIndex = noteIndex;
+    this.noteCreator = noteCreator;
+  }
+
+  /** Writes `text` unchanged, or as a numbered copy if its name or id is taken. */
+  async importFile({fileName, text, directoryPath}) {
+    assertNoteSize(text.length);
+    if (text.includes('\0')) {
+      throw new AppError(
+        `text of ${fileName} must not contain NUL`,
+        'This file isn’t saved as UTF-8.',
+      );
+    }
+    await this.noteIndex.waitUntilComplete();
+    const {note} = await this.noteFiles.runExclusive(() =>
+      this.writeFile(sanitizeFileName(fileName), text, directoryPath),
+    );
+    return note;
+  }
+
+  async writeFile(fileName, text, directoryPath) {
+    const {header, body, fields, tabIds} = parseNoteContent(text);
+    const {notes} = this.noteIndex;
+    const isTaken =
+      (fields.id !== null && notes.some(note => note.id === fields.id)) ||
+      (await this.noteFiles.isNameTaken(directoryPath, fileName));
+    if (!isTaken) {
+      return this.noteCreator.createFile(
+        joinPath(directoryPath, fileName),
+        text,
+      );
+    }
+    return this.noteCreator.createNote({
+      directoryPath,
+      title: normalizeTitle(fields.title ?? getFileStem(fileName), Date.now()),
+      firstNumber: 2,
+      header,
+      body,
+      // A tab that arrived with this file is already its own.
+      tabIds: tabIds.filter(id => notes.some(note => note.tabIds.includes(id))),
+    });
+  }
+}

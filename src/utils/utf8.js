@@ -1,0 +1,12 @@
+export function getByteLength(text) {
+  return new TextEncoder().encode(text).length;
+}
+
+/** Returns the longest prefix of whole characters within `maxBytes` of UTF-8. */
+export function truncateToBytes(text, maxBytes) {
+  const characters = [...text].slice(0, maxBytes);
+  while (getByteLength(characters.join('')) > maxBytes) {
+    characters.pop();
+  }
+  return characters.join('');
+}
