@@ -27,7 +27,10 @@ export class TabSequencer {
   scheduleUntil(endTime, {isRepeating}) {
     const columnCount = countUsedColumns(this.draft.columns);
     // After a stall, continue from now; the missed notes would sound at once.
-    this.nextTime = Math.max(this.nextTime, this.synthesizer.context.currentTime);
+    this.nextTime = Math.max(
+      this.nextTime,
+      this.synthesizer.context.currentTime,
+    );
     while (this.nextTime < endTime) {
       if (this.nextIndex >= columnCount) {
         if (!isRepeating || columnCount === 0) {

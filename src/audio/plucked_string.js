@@ -40,8 +40,10 @@ function designLoop(frequency, sampleRate) {
   const omega = (2 * Math.PI) / period;
   const damping = 0.5 * Math.min(1, (FULL_DAMPING_HZ / frequency) ** 3);
   const lowPassDelay =
-    Math.atan2(damping * Math.sin(omega), 1 - damping + damping * Math.cos(omega)) /
-    omega;
+    Math.atan2(
+      damping * Math.sin(omega),
+      1 - damping + damping * Math.cos(omega),
+    ) / omega;
   const delayFrames = Math.floor(period - lowPassDelay - 0.5);
   const allPassDelay = period - lowPassDelay - delayFrames;
   return {
@@ -56,7 +58,10 @@ function designLoop(frequency, sampleRate) {
 
 /** Returns the samples of a plucked string, by the Karplus-Strong algorithm. */
 export function synthesizePluck(frequency, sampleRate) {
-  const {delayFrames, damping, gain, allPass} = designLoop(frequency, sampleRate);
+  const {delayFrames, damping, gain, allPass} = designLoop(
+    frequency,
+    sampleRate,
+  );
   const length = Math.round(PLUCK_SECONDS * sampleRate);
   const samples = new Float32Array(length);
   samples.set(createExcitation(delayFrames));

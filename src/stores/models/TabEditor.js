@@ -89,7 +89,10 @@ export class TabEditor {
   clearCell() {
     const {columnIndex, stringIndex} = this.draft.selection;
     if (this.getSelectedFret() === null) {
-      this.draft.select({columnIndex: Math.max(columnIndex - 1, 0), stringIndex});
+      this.draft.select({
+        columnIndex: Math.max(columnIndex - 1, 0),
+        stringIndex,
+      });
     } else {
       this.setFret(null);
     }
