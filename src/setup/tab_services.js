@@ -1,3 +1,23 @@
-export function createTabServices() {
-  return {};
+import {TabFiles} from '../storage/TabFiles';
+import {TabConflictLinker} from '../stores/TabConflictLinker';
+import {TabStore} from '../stores/TabStore';
+
+export function createTabServices(device, services) {
+  const {lifecycle, mediaStore, noteStore, storageRoot} = services;
+  const tabStore = new TabStore({
+    ...services,
+    tabFiles: new TabFiles(services),
+    conflictLinker: new TabConflictLinker(services),
+  });
+
+  lifecycle.onLeaveForeground(() => tabStore.saveAll());
+  storageRoot.onBeforeChange(() => tabStore.saveAll());
+  noteStore.onRescan(() => tabStore.refreshAll());
+  mediaStore.onBeforeDelete(
+    ({type, id}) => type === 'tab' && tabStore.discardEdits(id),
+  );
+  mediaStore.onDelete(
+    ({type, id}) => type === 'tab' && tabStore.refreshTab(id),
+  );
+  return {tabStore};
 }
