@@ -46,14 +46,16 @@ function createFileOperations(volume, network) {
     }
   }
 
+  async function getFileStatus(path) {
+    if (await volume.getStat(path)) {
+      return datalessContents.has(path) ? 'not-downloaded' : 'available';
+    }
+    const placeholder = await volume.getStat(getPlaceholderPath(path));
+    return placeholder ? 'not-downloaded' : 'missing';
+  }
+
   return {
-    async getFileStatus(path) {
-      if (await volume.getStat(path)) {
-        return datalessContents.has(path) ? 'not-downloaded' : 'available';
-      }
-      const placeholder = await volume.getStat(getPlaceholderPath(path));
-      return placeholder ? 'not-downloaded' : 'missing';
-    },
+    getFileStatus,
     getDirectoryStatus: path => ({
       notDownloadedNames: getChildNames([...datalessContents.keys()], path),
       conflictedNames: getChildNames(
@@ -72,14 +74,14 @@ function createFileOperations(volume, network) {
         await volume.rename(getPlaceholderPath(path), path);
       }
     },
-    async writeFile(path, text) {
-      await volume.writeFile(path, Buffer.from(text));
+    async writeFile(path, base64) {
+      await volume.writeFile(path, Buffer.from(base64, 'base64'));
       await removeIfPresent(getPlaceholderPath(path));
       datalessContents.delete(path);
     },
     mkdir: path => volume.makeDirectory(path),
     async moveFile(sourcePath, destinationPath) {
-      if (await volume.getStat(destinationPath)) {
+      if ((await getFileStatus(destinationPath)) !== 'missing') {
         throw new Error(`an item already exists at path ${destinationPath}`);
       }
       await volume.rename(sourcePath, destinationPath);
@@ -153,7 +155,7 @@ export function createFakeICloudContainer({
     getFileStatus: wrapOperation('getFileStatus'),
     getDirectoryStatus: wrapOperation('getDirectoryStatus'),
     download: wrapOperation('download'),
-    writeText: wrapOperation('writeFile'),
+    writeFile: wrapOperation('writeFile'),
     makeDirectory: wrapOperation('mkdir'),
     move: wrapOperation('moveFile'),
     remove: wrapOperation('unlink'),

@@ -1,3 +1,4 @@
+import {fromByteArray} from 'base64-js';
 import {AppError} from '../utils/errors';
 
 /**
@@ -43,7 +44,10 @@ export class ICloudContainer {
 
   /** Creates or replaces the file atomically. */
   writeText(path, text) {
-    return this.nativeModule.writeText(path, text);
+    // React Native passes strings through stringWithUTF8String, which ends at a
+    // NUL and can drop a BOM.
+    const bytes = new TextEncoder().encode(text);
+    return this.nativeModule.writeFile(path, fromByteArray(bytes));
   }
 
   makeDirectory(path) {

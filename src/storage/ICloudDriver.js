@@ -84,12 +84,8 @@ export class ICloudDriver {
     return this.container.makeDirectory(this.getAbsolutePath(path));
   }
 
-  async moveIn(absoluteSourcePath, path) {
-    // A placeholder occupies its file's name, which the native move cannot see.
-    if ((await this.getFileStatus(path)) === 'not-downloaded') {
-      throw new Error(`expected no file at path ${path}`);
-    }
-    await this.container.move(absoluteSourcePath, this.getAbsolutePath(path));
+  moveIn(absoluteSourcePath, path) {
+    return this.container.move(absoluteSourcePath, this.getAbsolutePath(path));
   }
 
   remove(path) {

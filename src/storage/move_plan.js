@@ -1,12 +1,9 @@
+import {getCollisionKey} from '../formats/note_names';
 import {MEDIA_DIRECTORY, UUID_SOURCE} from '../formats/tokens';
 import {createId} from '../utils/ids';
 import {joinPath} from '../utils/paths';
 
 const TOKEN_FILE_PATTERN = new RegExp(`^${UUID_SOURCE}(\\.m4a|\\.tab\\.json)$`);
-
-function getCollisionKey(name) {
-  return name.normalize('NFC').toLowerCase();
-}
 
 /** The names in one directory of the destination, present and planned. */
 class DirectoryNames {
