@@ -1,6 +1,6 @@
 import {fromByteArray, toByteArray} from 'base64-js';
 import {createId} from '../utils/ids';
-import {getParentPath, joinPath} from '../utils/paths';
+import {getParentPath, joinPath, toFileUrl} from '../utils/paths';
 
 function toEntry(item) {
   const modifiedAt = item.mtime?.getTime() ?? 0;
@@ -43,7 +43,7 @@ export class FileSystem {
   }
 
   readText(path) {
-    return this.fs.readFile(path, 'utf8');
+    return this.fs.readFile(this.toStreamPath(path), 'utf8');
   }
 
   /** `position` must be inside the file: Android rejects a read at its end. */
@@ -52,7 +52,10 @@ export class FileSystem {
     if (length === 0) {
       return new Uint8Array(0);
     }
-    return toByteArray(await this.fs.read(path, length, position, 'base64'));
+    const streamPath = this.toStreamPath(path);
+    return toByteArray(
+      await this.fs.read(streamPath, length, position, 'base64'),
+    );
   }
 
   /** Creates or replaces the file atomically. */
@@ -64,17 +67,21 @@ export class FileSystem {
     // Android's writeFile truncates in place, so write to temporaryPath and rename.
     const temporaryPath = joinPath(getParentPath(path), `.${createId()}.tmp`);
     try {
-      await this.fs.writeFile(temporaryPath, text, 'utf8');
+      await this.fs.writeFile(this.toStreamPath(temporaryPath), text, 'utf8');
       await this.fs.moveFile(temporaryPath, path);
     } catch (error) {
-      await this.remove(temporaryPath).catch(() => {});
+      await this.removePartialFile(temporaryPath);
       throw error;
     }
   }
 
   /** Appends to the file, and creates it if it is missing. */
   appendBytes(path, bytes) {
-    return this.fs.appendFile(path, fromByteArray(bytes), 'base64');
+    return this.fs.appendFile(
+      this.toStreamPath(path),
+      fromByteArray(bytes),
+      'base64',
+    );
   }
 
   /** Creates the directory and its parents. An existing one is no error. */
@@ -85,13 +92,30 @@ export class FileSystem {
   /** Moves a file or directory. Rejects if `destinationPath` exists. */
   async move(sourcePath, destinationPath) {
     await this.assertAbsent(destinationPath);
-    await this.fs.moveFile(sourcePath, destinationPath);
+    try {
+      await this.fs.moveFile(sourcePath, destinationPath);
+    } catch (error) {
+      // Android copies when it cannot rename. Without its source, the
+      // destination is the only copy.
+      if (await this.exists(sourcePath)) {
+        await this.removePartialFile(destinationPath);
+      }
+      throw error;
+    }
   }
 
   /** Copies a file, not atomically. Rejects if `destinationPath` exists. */
   async copy(sourcePath, destinationPath) {
     await this.assertAbsent(destinationPath);
-    await this.fs.copyFile(sourcePath, destinationPath);
+    try {
+      await this.fs.copyFile(
+        this.toStreamPath(sourcePath),
+        this.toStreamPath(destinationPath),
+      );
+    } catch (error) {
+      await this.removePartialFile(destinationPath);
+      throw error;
+    }
   }
 
   /** Removes a file, or a directory with its contents, if it exists. */
@@ -113,6 +137,21 @@ export class FileSystem {
 
   async getFreeBytes() {
     return (await this.fs.getFSInfo()).freeSpace;
+  }
+
+  // Android opens streams through Uri.parse, which takes everything before a
+  // colon for a scheme. The library strips "file://", but not "file:".
+  toStreamPath(path) {
+    return this.platform === 'android' && /^\/.*:/.test(path)
+      ? toFileUrl(path).replace('file://', 'file:')
+      : path;
+  }
+
+  // Android keeps what a failed write or copy has written so far.
+  async removePartialFile(path) {
+    if (this.platform === 'android') {
+      await this.remove(path).catch(() => {});
+    }
   }
 
   // Android's moveFile and copyFile overwrite their destination.

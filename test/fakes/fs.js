@@ -45,6 +45,25 @@ function createOperations(fs, volume, isAndroid) {
     }
   }
 
+  // Android opens a stream through Uri.parse and ContentResolver.
+  function parseStreamPath(path) {
+    if (isAndroid && /^\/.*:/.test(path)) {
+      throw new Error(`No content provider: ${path}`);
+    }
+    return isAndroid && path.startsWith('file:')
+      ? decodeURIComponent(path.slice('file:'.length))
+      : path;
+  }
+
+  async function writeContent(path, content) {
+    if (isAndroid) {
+      // The file is empty between opening and writing.
+      await volume.writeFile(path, Buffer.alloc(0));
+      await fs.intercept?.('writeAfterTruncate', path);
+    }
+    await volume.writeFile(path, content);
+  }
+
   return {
     exists: async path => (await volume.getStat(path)) !== null,
     async stat(path) {
@@ -65,37 +84,45 @@ function createOperations(fs, volume, isAndroid) {
       }));
     },
     async readFile(path, encoding = 'utf8') {
-      return (await volume.readFile(path)).toString(encoding);
+      return (await volume.readFile(parseStreamPath(path))).toString(encoding);
     },
     async read(path, length, position, encoding = 'utf8') {
       const end = length === 0 && !isAndroid ? undefined : position + length;
-      const content = await volume.readFile(path, position, end);
+      const content = await volume.readFile(
+        parseStreamPath(path),
+        position,
+        end,
+      );
       if (isAndroid && length > 0 && content.length === 0) {
         throw new Error(`position ${position} is past the end of ${path}`);
       }
       return content.toString(encoding);
     },
-    async writeFile(path, text, encoding = 'utf8') {
-      if (isAndroid) {
-        // The file is empty between opening and writing.
-        await volume.writeFile(path, Buffer.alloc(0));
-        await fs.intercept?.('writeAfterTruncate', path);
-      }
-      await volume.writeFile(path, Buffer.from(text, encoding));
-    },
+    writeFile: (path, text, encoding = 'utf8') =>
+      writeContent(parseStreamPath(path), Buffer.from(text, encoding)),
     appendFile: (path, text, encoding = 'utf8') =>
-      volume.appendFile(path, Buffer.from(text, encoding)),
-    mkdir: path => volume.makeDirectory(path),
+      volume.appendFile(parseStreamPath(path), Buffer.from(text, encoding)),
+    async mkdir(path) {
+      // Android only checks that something exists at the path afterwards.
+      if ((await volume.getStat(path))?.isDirectory === false) {
+        await checkDestination(path);
+      } else {
+        await volume.makeDirectory(path);
+      }
+    },
     async moveFile(sourcePath, destinationPath) {
       await checkDestination(destinationPath);
       await volume.rename(sourcePath, destinationPath);
     },
     async copyFile(sourcePath, destinationPath) {
       await checkDestination(destinationPath);
-      await volume.writeFile(
-        destinationPath,
-        await volume.readFile(sourcePath),
-      );
+      const content = await volume.readFile(parseStreamPath(sourcePath));
+      await writeContent(parseStreamPath(destinationPath), content);
+      // iOS copies the modification time too.
+      if (!isAndroid) {
+        const {modifiedAt} = await volume.getStat(sourcePath);
+        await volume.setModifiedAt(destinationPath, modifiedAt);
+      }
     },
     async unlink(path) {
       await getExistingStat(path);
