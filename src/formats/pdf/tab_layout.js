@@ -3,7 +3,13 @@ import {CONTENT_WIDTH, STYLES} from './page_style';
 import {createSpacer} from './pagination';
 
 const STAFF_GAP = 10;
-const STRING_STYLE = {type: 'path', x: 0, y: 0, color: 'string', thickness: 0.5};
+const STRING_STYLE = {
+  type: 'path',
+  x: 0,
+  y: 0,
+  color: 'string',
+  thickness: 0.5,
+};
 const BAR_STYLE = {...STRING_STYLE, color: 'text', thickness: 0.8};
 
 /** Draws one block of ASCII tab, with solid lines for its dashes and bars. */

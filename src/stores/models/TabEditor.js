@@ -5,8 +5,11 @@ import {
   createEmptyColumn,
   findBarRange,
   isFretted,
+  isIntegerInRange,
   MAX_COLUMN_COUNT,
   MAX_FRET,
+  MAX_TEMPO_BPM,
+  MIN_TEMPO_BPM,
   MUTED_FRET,
 } from '../../formats/tab';
 import {retuneColumns} from '../../formats/tab_retuning';
@@ -18,22 +21,39 @@ const TENS_DIGITS = [1, 2];
 /** The editing commands of the tab editor, applied to the selection of `draft`. */
 export class TabEditor {
   /** The first digit of a possible two-digit fret, with the state around it. */
-  pendingEntry = null;
+  pendingFret = null;
+  /** The state around the tempo that is being typed. */
+  pendingTempo = null;
 
   /** `onFretEntered` receives the selection after a fret or mute is entered. */
   constructor({draft, messageStore, onFretEntered}) {
     this.draft = draft;
     this.messageStore = messageStore;
     this.onFretEntered = onFretEntered;
-    makeObservable(this, {enterDigit: action});
+    makeObservable(this, {enterDigit: action, enterTempo: action});
   }
 
   setName(name) {
     this.draft.commit({fields: {name}, mergeKey: 'name'});
   }
 
-  setTempo(tempoBpm) {
-    this.setField('tempoBpm', tempoBpm);
+  /**
+   * Applies the text of the tempo field as it is typed, and returns whether it
+   * is valid. Each call replaces the one before, so "301" does not leave 30.
+   */
+  enterTempo(text) {
+    const {draft, pendingTempo} = this;
+    if (pendingTempo?.revision === draft.revision) {
+      draft.rollBack(pendingTempo.checkpoint);
+    }
+    const checkpoint = draft.createCheckpoint();
+    const tempoBpm = Number(text);
+    const isValid = isIntegerInRange(tempoBpm, MIN_TEMPO_BPM, MAX_TEMPO_BPM);
+    if (isValid) {
+      this.setField('tempoBpm', tempoBpm);
+    }
+    this.pendingTempo = {checkpoint, revision: draft.revision};
+    return isValid;
   }
 
   setCapo(capo) {
@@ -53,7 +73,7 @@ export class TabEditor {
 
   enterDigit(digit) {
     const {draft} = this;
-    const entry = this.takePendingEntry();
+    const entry = this.takePendingFret();
     if (entry) {
       draft.rollBack(entry.checkpoint);
       this.enterFret(entry.digit * 10 + digit);
@@ -62,7 +82,7 @@ export class TabEditor {
     const checkpoint = draft.createCheckpoint();
     this.enterFret(digit);
     if (TENS_DIGITS.includes(digit)) {
-      this.pendingEntry = {
+      this.pendingFret = {
         digit,
         checkpoint,
         revision: draft.revision,
@@ -72,9 +92,10 @@ export class TabEditor {
     }
   }
 
-  /** Makes the next digit start a new fret. */
-  endFretEntry() {
-    this.pendingEntry = null;
+  /** Makes the next digit start a new fret or tempo. */
+  endEntry() {
+    this.pendingTempo = null;
+    this.pendingFret = null;
   }
 
   toggleMute() {
@@ -171,9 +192,9 @@ export class TabEditor {
   }
 
   // Any change of content or selection since the first digit ends the entry.
-  takePendingEntry() {
-    const entry = this.pendingEntry;
-    this.endFretEntry();
+  takePendingFret() {
+    const entry = this.pendingFret;
+    this.endEntry();
     const isOpen =
       entry?.revision === this.draft.revision &&
       entry.selection === this.draft.selection &&

@@ -1,0 +1,110 @@
+import {memo} from 'react';
+import {View} from 'react-native';
+import {getCellTechnique, isFretted, TECHNIQUES} from '../../formats/tab';
+import {createStyleHook} from '../../theme/theme_context';
+import {TEXT_STYLES} from '../../theme/typography';
+import {Touchable} from '../controls/touchable';
+import {getCellLabel} from './cell_label';
+import {FretText} from './fret_text';
+import {BarLine} from './tab_staff';
+
+// "10~" is three characters, each 0.6 em wide, inside 2 points of padding.
+const WIDEST_CELL_EMS = 1.8;
+const FRET_PADDING = 2;
+
+function CellContent({column, stringIndex, isSelected, isSounding, metrics}) {
+  const styles = useStyles();
+  const fret = column.frets[stringIndex];
+  const fontSize = Math.min(
+    TEXT_STYLES.fret.fontSize,
+    Math.floor((metrics.columnWidth - 2 * FRET_PADDING) / WIDEST_CELL_EMS),
+  );
+  const textProps = {
+    fret,
+    variant: 'fret',
+    technique: getCellTechnique(column, stringIndex),
+    style: [styles.fret, {fontSize}],
+  };
+  if (!isSelected) {
+    return (
+      fret !== null && (
+        <FretText
+          {...textProps}
+          background={isSounding ? 'accentTint' : 'surface'}
+        />
+      )
+    );
+  }
+  // A technique pressed before any fret shows in the selection.
+  const technique = column.frets.some(isFretted)
+    ? textProps.technique
+    : TECHNIQUES[column.technique];
+  const size = metrics.stringHeight - 2;
+  return (
+    <View style={[styles.selection, {minWidth: size, height: size}]}>
+      <FretText
+        {...textProps}
+        technique={technique}
+        color="onAccent"
+        techniqueColor="onAccent"
+        background={null}
+      />
+    </View>
+  );
+}
+
+/** One column of the editor's grid. `selectedStringIndex` is null if it has no selection. */
+export const GridColumn = memo(function GridColumn({
+  draft,
+  column,
+  columnIndex,
+  selectedStringIndex,
+  isSounding,
+  metrics,
+}) {
+  const styles = useStyles();
+  return (
+    <View style={{width: metrics.columnWidth}}>
+      {isSounding && <View testID="playhead" style={styles.playhead} />}
+      {column.frets.map((_, stringIndex) => (
+        <Touchable
+          key={stringIndex}
+          label={getCellLabel(column, {columnIndex, stringIndex})}
+          aria-selected={stringIndex === selectedStringIndex}
+          style={[styles.cell, {height: metrics.stringHeight}]}
+          onPress={() => draft.select({columnIndex, stringIndex})}>
+          <CellContent
+            column={column}
+            stringIndex={stringIndex}
+            isSelected={stringIndex === selectedStringIndex}
+            isSounding={isSounding}
+            metrics={metrics}
+          />
+        </Touchable>
+      ))}
+      {column.barLine && <BarLine stringHeight={metrics.stringHeight} />}
+    </View>
+  );
+});
+
+const useStyles = createStyleHook(colors => ({
+  cell: {alignItems: 'center', justifyContent: 'center'},
+  fret: {paddingHorizontal: FRET_PADDING},
+  selection: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 8,
+    backgroundColor: colors.accent,
+  },
+  playhead: {
+    position: 'absolute',
+    top: -2,
+    bottom: -2,
+    left: 1,
+    right: 1,
+    borderRadius: 8,
+    borderWidth: 1,
+    borderColor: colors.accent,
+    backgroundColor: colors.accentTint,
+  },
+}));

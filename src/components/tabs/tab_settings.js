@@ -1,0 +1,188 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import {observer} from 'mobx-react';
+import {useRef, useState} from 'react';
+import {Pressable, ScrollView, View} from 'react-native';
+import {MAX_CAPO, MAX_TEMPO_BPM, MIN_TEMPO_BPM} from '../../formats/tab';
+import {countDroppedFrets} from '../../formats/tab_retuning';
+import {getTuningName} from '../../formats/tunings';
+import {CARD_MARGIN, TEXT_MARGIN, TOUCH_TARGET} from '../../theme/metrics';
+import {createStyleHook} from '../../theme/theme_context';
+import {MAX_COMPACT_FONT_SCALE} from '../../theme/typography';
+import {formatCount} from '../../utils/plural';
+import {AppText} from '../controls/app_text';
+import {AppTextInput} from '../controls/app_text_input';
+import {Icon} from '../controls/icon';
+import {Menu} from '../controls/menu';
+import {Touchable} from '../controls/touchable';
+import {useServices} from '../services_context';
+import {useShowSheet} from '../sheets/sheet_host';
+import {TuningSheet} from './tuning_sheet';
+
+const TEMPO_DIGIT_COUNT = String(MAX_TEMPO_BPM).length;
+
+function formatCapo(capo) {
+  return capo === 0 ? 'No capo' : `Capo ${capo}`;
+}
+
+function PickerFace({text}) {
+  const styles = useStyles();
+  return (
+    <View style={styles.pill}>
+      <AppText variant="secondary" isCompact>
+        {text}
+      </AppText>
+      <Icon icon={ChevronDown} size={16} color="textSecondary" />
+    </View>
+  );
+}
+
+function TuningPicker({editor, tuning}) {
+  const {dialogs} = useServices();
+  const showSheet = useShowSheet();
+  const styles = useStyles();
+
+  async function pickTuning() {
+    editor.endEntry();
+    const newTuning = await showSheet(TuningSheet, {tuning});
+    if (!newTuning) {
+      return;
+    }
+    const tab = editor.draft.toTab();
+    const droppedCount = countDroppedFrets(tab.columns, tab.tuning, newTuning);
+    const isConfirmed =
+      droppedCount === 0 ||
+      (await dialogs.confirm({
+        title: `Change to ${newTuning.length} strings?`,
+        message: `This removes ${formatCount(droppedCount, 'fret')} on strings that the new tuning doesn’t have.`,
+        confirmLabel: 'Change tuning',
+        isDestructive: true,
+      }));
+    if (isConfirmed) {
+      editor.setTuning(newTuning);
+    }
+  }
+
+  const name = getTuningName(tuning);
+  return (
+    <Touchable
+      label={`Tuning, ${name}`}
+      style={styles.target}
+      onPress={pickTuning}>
+      <PickerFace text={name} />
+    </Touchable>
+  );
+}
+
+function CapoPicker({editor, capo}) {
+  const styles = useStyles();
+  const actions = Array.from({length: MAX_CAPO + 1}, (_, fret) => ({
+    title: formatCapo(fret),
+    isChecked: fret === capo,
+    onPress: () => editor.setCapo(fret),
+  }));
+  return (
+    <Menu label={formatCapo(capo)} actions={actions} style={styles.target}>
+      <PickerFace text={formatCapo(capo)} />
+    </Menu>
+  );
+}
+
+function TempoField({hasError, ...inputProps}) {
+  const styles = useStyles();
+  const inputRef = useRef(null);
+  return (
+    <Pressable
+      accessible={false}
+      style={styles.target}
+      onPress={() => inputRef.current.focus()}>
+      <View style={[styles.pill, hasError && styles.invalid]}>
+        <AppTextInput
+          ref={inputRef}
+          label="Tempo in beats per minute"
+          variant="secondary"
+          keyboardType="number-pad"
+          returnKeyType="done"
+          selectTextOnFocus
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.tempo}
+          {...inputProps}
+        />
+        <AppText aria-hidden variant="secondary" isCompact>
+          bpm
+        </AppText>
+      </View>
+    </Pressable>
+  );
+}
+
+/** The tuning, tempo and capo of the tab in `editor`. */
+export const TabSettings = observer(function TabSettings({editor}) {
+  const styles = useStyles();
+  const {fields} = editor.draft;
+  const [lastInput, setLastInput] = useState(null);
+  const [isTyping, setIsTyping] = useState(false);
+  // Any later change of the fields, such as an undo, replaces the typed text.
+  const input = lastInput?.fields === fields ? lastInput : null;
+  const isIncomplete = isTyping && input?.text.length < TEMPO_DIGIT_COUNT;
+  const hasError = input?.isValid === false && !isIncomplete;
+
+  function changeTempo(text) {
+    const isValid = editor.enterTempo(text);
+    setLastInput({text, isValid, fields: editor.draft.fields});
+    setIsTyping(true);
+  }
+
+  function endTyping() {
+    editor.endEntry();
+    setIsTyping(false);
+  }
+
+  return (
+    <View style={styles.settings}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.row}>
+        <TuningPicker editor={editor} tuning={fields.tuning} />
+        <TempoField
+          value={input?.text ?? String(fields.tempoBpm)}
+          hasError={hasError}
+          onChangeText={changeTempo}
+          onBlur={endTyping}
+        />
+        <CapoPicker editor={editor} capo={fields.capo} />
+      </ScrollView>
+      {hasError && (
+        <AppText
+          role="alert"
+          variant="secondary"
+          color="danger"
+          isCompact
+          style={styles.error}>
+          {`Tempo goes from ${MIN_TEMPO_BPM} to ${MAX_TEMPO_BPM} bpm.`}
+        </AppText>
+      )}
+    </View>
+  );
+});
+
+const useStyles = createStyleHook(colors => ({
+  settings: {paddingBottom: 6},
+  row: {paddingHorizontal: CARD_MARGIN, gap: 8},
+  target: {height: TOUCH_TARGET, justifyContent: 'center'},
+  pill: {
+    height: 36,
+    paddingHorizontal: 10,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    borderRadius: 10,
+    borderWidth: 1,
+    borderColor: colors.fill,
+    backgroundColor: colors.fill,
+  },
+  invalid: {borderColor: colors.danger},
+  tempo: {width: 32, padding: 0, fontWeight: '600', textAlign: 'center'},
+  error: {paddingHorizontal: TEXT_MARGIN},
+}));
