@@ -1,0 +1,31 @@
+import {Text} from 'react-native';
+import {splitAtMatches} from '../../formats/search/excerpt';
+import {createStyleHook} from '../../theme/theme_context';
+import {AppText} from '../controls/app_text';
+
+/** One line of `text`, with the occurrences of the search `terms` marked. */
+export function HighlightedText({text, terms, ...textProps}) {
+  const styles = useStyles();
+  const segments = terms.length > 0 ? splitAtMatches(text, terms) : [{text}];
+  return (
+    <AppText numberOfLines={1} {...textProps}>
+      {segments.map((segment, index) =>
+        segment.isMatch ? (
+          <Text key={index} style={styles.match}>
+            {segment.text}
+          </Text>
+        ) : (
+          segment.text
+        ),
+      )}
+    </AppText>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  match: {
+    color: colors.accent,
+    backgroundColor: colors.accentTint,
+    fontWeight: '600',
+  },
+}));
