@@ -18,7 +18,7 @@ function getServerState(volume) {
   return serverStates.get(volume);
 }
 
-function getPlaceholderPath(path) {
+export function getPlaceholderPath(path) {
   return joinPath(getParentPath(path), `.${getBaseName(path)}.icloud`);
 }
 

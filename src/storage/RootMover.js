@@ -1,24 +1,37 @@
+import {joinNoteText, setHeaderFields} from '../formats/front_matter';
+import {appendToTitle, isNoteFileName} from '../formats/note_names';
+import {getBaseName} from '../utils/paths';
 import {planMove} from './move_plan';
+import {NoteFiles} from './NoteFiles';
 
 const DOWNLOAD_BATCH_SIZE = 8;
 
 /**
  * Moves every file from the `source` driver to the `destination` driver. Each
  * step is one rename or the removal of an exact duplicate, so a move that was
- * interrupted resumes by running again. No file's content changes.
+ * interrupted resumes by running again.
  *
  * `onProgress` receives {phase: 'download' | 'move', doneCount, totalCount}.
+ * `onRename` receives both relative paths of a file whose path changes.
  */
 export class RootMover {
   /** How many files differed from one of the same name, and were both kept. */
   collisionCounts = {notes: 0, media: 0};
 
-  constructor({source, destination, fileSystem, container, onProgress}) {
+  constructor({
+    source,
+    destination,
+    fileSystem,
+    container,
+    onProgress,
+    onRename,
+  }) {
     this.source = source;
     this.destination = destination;
     this.fileSystem = fileSystem;
     this.container = container;
     this.onProgress = onProgress;
+    this.onRename = onRename;
   }
 
   /** Downloads the files to move, and those that they must be compared with. */
@@ -57,27 +70,34 @@ export class RootMover {
   }
 
   async moveFile(step) {
-    // iCloud can have evicted or updated a file since downloadFiles.
+    // iCloud can have evicted a file since downloadFiles.
     await this.downloadStepFiles(step);
     if (step.entry.hasConflicts) {
       await this.moveConflictVersions(step);
     }
-    const sourcePath = this.source.getAbsolutePath(step.sourcePath);
-    const existingPath = this.destination.getAbsolutePath(step.destinationPath);
-    if (!step.existingEntry) {
-      await this.container.move(sourcePath, existingPath);
-    } else if (await this.haveEqualContent(sourcePath, existingPath)) {
-      await this.source.remove(step.sourcePath);
-    } else if (
-      step.isMedia &&
-      step.entry.modifiedAt > step.existingEntry.modifiedAt
-    ) {
-      // Token markers name the file, so the newer version keeps that name.
-      await this.moveToAlternativePath(existingPath, step);
-      await this.container.move(sourcePath, existingPath);
-    } else {
-      await this.moveToAlternativePath(sourcePath, step);
+    const path = await this.mergeFile(step);
+    if (path !== step.sourcePath) {
+      this.onRename(step.sourcePath, path);
     }
+  }
+
+  /** Resolves to the path in the destination that has the file's content. */
+  async mergeFile(step) {
+    const {entry, existingEntry, isMedia} = step;
+    const sourcePath = this.source.getAbsolutePath(step.sourcePath);
+    const targetPath = this.destination.getAbsolutePath(step.destinationPath);
+    if (!existingEntry) {
+      await this.container.move(sourcePath, targetPath);
+    } else if (await this.haveEqualContent(sourcePath, targetPath)) {
+      await this.source.remove(step.sourcePath);
+    } else if (isMedia && entry.modifiedAt > existingEntry.modifiedAt) {
+      // Token markers name the file, so the newer version keeps that name.
+      await this.moveToAlternativePath(targetPath, step);
+      await this.container.move(sourcePath, targetPath);
+    } else {
+      return this.moveToAlternativePath(sourcePath, step);
+    }
+    return step.destinationPath;
   }
 
   // A file's conflict versions would be discarded when it leaves iCloud.
@@ -92,11 +112,39 @@ export class RootMover {
   }
 
   async moveToAlternativePath(absolutePath, step) {
+    const {path, number} = step.reserveAlternative();
     await this.container.move(
       absolutePath,
-      this.destination.getAbsolutePath(step.reserveAlternativePath()),
+      this.destination.getAbsolutePath(path),
     );
-    this.collisionCounts[step.isMedia ? 'media' : 'notes'] += 1;
+    if (number) {
+      // The file has arrived whole. A failure only leaves two equal titles.
+      await this.numberNoteTitle(path, number).catch(() => {});
+    }
+    if (!step.isMedia) {
+      this.collisionCounts.notes += 1;
+    } else if (!number) {
+      this.collisionCounts.media += 1;
+    }
+    return path;
+  }
+
+  /** A note with no title in its front matter already shows its file name. */
+  async numberNoteTitle(path, number) {
+    if (!isNoteFileName(getBaseName(path))) {
+      return;
+    }
+    const noteFiles = new NoteFiles({storageRoot: this.destination});
+    const {content, isUtf8, modifiedAt} = await noteFiles.read(path);
+    if (isUtf8 && content.fields.title) {
+      const title = appendToTitle(content.fields.title, ` ${number}`);
+      const header = setHeaderFields(content, {title});
+      await noteFiles.write(path, joinNoteText({...content, header}));
+      await this.fileSystem.setModifiedAt(
+        this.destination.getAbsolutePath(path),
+        modifiedAt,
+      );
+    }
   }
 
   async haveEqualContent(firstPath, secondPath) {

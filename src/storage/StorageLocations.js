@@ -42,13 +42,14 @@ export class StorageLocations {
   }
 
   /** Resolves to a mover from the other location to `location`. */
-  async createMover(location, onProgress) {
+  async createMover(location, {onProgress, onRename}) {
     return new RootMover({
       source: await this.getDriver(location === 'local' ? 'icloud' : 'local'),
       destination: await this.getDriver(location),
       fileSystem: this.fileSystem,
       container: this.container,
       onProgress,
+      onRename,
     });
   }
 

@@ -12,6 +12,7 @@ export class StorageRoot {
   driverLock = new ReadWriteLock();
   beforeChangeEmitter = new Emitter();
   changeEmitter = new Emitter();
+  renameEmitter = new Emitter();
   failureEmitter = new Emitter();
 
   constructor({localDriver}) {
@@ -32,9 +33,25 @@ export class StorageRoot {
     return this.changeEmitter.subscribe(listener);
   }
 
+  /**
+   * `listener(oldPath, newPath)` is called when a move between roots gives a
+   * file another relative path. File access is paused, so it must be synchronous.
+   */
+  onRename(listener) {
+    return this.renameEmitter.subscribe(listener);
+  }
+
   /** `listener` is called, and not awaited, when a file operation rejects. */
   onFailure(listener) {
     return this.failureEmitter.subscribe(listener);
+  }
+
+  get location() {
+    return this.driver.location;
+  }
+
+  reportRename(oldPath, newPath) {
+    this.renameEmitter.emit(oldPath, newPath);
   }
 
   open(driver) {

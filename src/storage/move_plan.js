@@ -1,8 +1,11 @@
 import {getCollisionKey} from '../formats/note_names';
 import {MEDIA_DIRECTORY, UUID_SOURCE} from '../formats/tokens';
+import {removeExtension} from '../utils/file_names';
 import {createId} from '../utils/ids';
 import {joinPath} from '../utils/paths';
+import {truncateToBytes} from '../utils/utf8';
 
+const MAX_STEM_BYTES = 200;
 const TOKEN_FILE_PATTERN = new RegExp(`^${UUID_SOURCE}(\\.m4a|\\.tab\\.json)$`);
 
 /** The names in one directory of the destination, present and planned. */
@@ -22,7 +25,7 @@ class DirectoryNames {
 
   /**
    * Returns {path, existingEntry} for an incoming entry. An `existingEntry` has
-   * the same name and kind; any other collision gives a numbered path.
+   * the same name and kind. Any other collision gives a numbered path.
    */
   claimPath({name, isDirectory}) {
     const key = getCollisionKey(name);
@@ -30,26 +33,29 @@ class DirectoryNames {
     const isOtherKind =
       existingEntry && existingEntry.isDirectory !== isDirectory;
     if (this.claimedKeys.has(key) || isOtherKind) {
-      return {path: this.reserveAlternativePath(name)};
+      return this.reserveAlternative(name);
     }
     this.claimedKeys.add(key);
     const path = joinPath(this.path, existingEntry?.name ?? name);
     return {path, existingEntry};
   }
 
-  /** A recording or tab gets a new id, so that the app still lists it. */
-  reserveAlternativePath(name) {
+  /**
+   * Returns {path, number} for a second file called `name`. A recording or tab
+   * gets a new id instead of a number, so that the app still lists it.
+   */
+  reserveAlternative(name) {
     if (this.path === MEDIA_DIRECTORY && TOKEN_FILE_PATTERN.test(name)) {
-      return joinPath(
-        this.path,
-        name.replace(TOKEN_FILE_PATTERN, `${createId()}$1`),
-      );
+      const newName = name.replace(TOKEN_FILE_PATTERN, `${createId()}$1`);
+      return {path: joinPath(this.path, newName)};
     }
+    const stem = removeExtension(name);
+    const extension = name.slice(stem.length);
     for (let number = 2; ; number += 1) {
-      const candidate = name.replace(/(\.[^.]*)?$/, ` ${number}$1`);
-      if (!this.usedKeys.has(getCollisionKey(candidate))) {
-        this.usedKeys.add(getCollisionKey(candidate));
-        return joinPath(this.path, candidate);
+      const newName = `${truncateToBytes(stem, MAX_STEM_BYTES)} ${number}${extension}`;
+      if (!this.usedKeys.has(getCollisionKey(newName))) {
+        this.usedKeys.add(getCollisionKey(newName));
+        return {path: joinPath(this.path, newName), number};
       }
     }
   }
@@ -97,7 +103,7 @@ export async function planMove(source, destination) {
         sourcePath: joinPath(sourcePath, entry.name),
         destinationPath: path,
         isMedia: sourcePath === MEDIA_DIRECTORY,
-        reserveAlternativePath: () => names.reserveAlternativePath(entry.name),
+        reserveAlternative: () => names.reserveAlternative(entry.name),
       };
       if (entry.isDirectory) {
         directories.push(step);

@@ -173,7 +173,7 @@ export class LocationStore {
       await this.storageRoot.savePendingEdits();
     }
     const {driver, ...state} = await this.resolveLocation();
-    const hasChanged = driver.location !== this.location;
+    const hasChanged = driver.location !== this.storageRoot.location;
     this.setState({...state, location: driver.location});
     if (hasChanged) {
       await (state.status === 'fallback'
@@ -200,7 +200,10 @@ export class LocationStore {
       this.setState({progress: {destination, ...step}});
     setProgress({phase: 'prepare', doneCount: 0, totalCount: 0});
     try {
-      const mover = await this.locations.createMover(destination, setProgress);
+      const mover = await this.locations.createMover(destination, {
+        onProgress: setProgress,
+        onRename: (...paths) => this.storageRoot.reportRename(...paths),
+      });
       await mover.downloadFiles();
       await this.journal.write({moveDestination: destination});
       const isStored = await this.settingsStore.update({

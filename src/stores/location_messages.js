@@ -8,7 +8,7 @@ export function describeFinishedMove(destination, collisionCounts) {
   return [
     `Moved to ${LOCATION_NAMES[destination]}.`,
     notes > 0 &&
-      `${formatCount(notes, 'file')} got a number because the name was taken.`,
+      `${formatCount(notes, 'note')} with a name already in use got a number.`,
     media > 0 && 'Older versions are under Unused recordings and tabs.',
   ]
     .filter(Boolean)
