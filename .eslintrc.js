@@ -59,6 +59,7 @@ module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:react-native-a11y/basic'],
   env: {es2022: true},
+  globals: {TextEncoder: 'readonly'},
   ignorePatterns: ['android/', 'ios/', 'coverage/'],
   rules: {
     'no-unused-vars': ['error', {ignoreRestSiblings: true}],

@@ -33,6 +33,9 @@ export function renderControls(container, device, {volume, isICloudAvailable}) {
     device.ICloudContainer.setAvailable(isOn);
     returnToForeground();
   });
+  addToggle('iCloud offline', false, isOn =>
+    device.ICloudContainer.setOffline(isOn),
+  );
   addButton('Interrupt audio', () => device.interruptAudio());
   addToggle('Fail writes', false, isOn => {
     device.fs.intercept = isOn ? failWrites : null;
