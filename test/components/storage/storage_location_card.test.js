@@ -1,0 +1,84 @@
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {ServicesContext} from '../../../src/components/services_context';
+import {StorageLocationCard} from '../../../src/components/storage/storage_location_card';
+import {createICloudApp, holdOperation} from '../../support/icloud_app';
+
+async function renderCard(options) {
+  const app = await createICloudApp({location: 'local', ...options});
+  render(
+    <ServicesContext.Provider value={app.services}>
+      <StorageLocationCard />
+    </ServicesContext.Provider>,
+  );
+  return app;
+}
+
+const getOption = name => screen.getByRole('radio', {name});
+
+function runUntilIdle(action) {
+  return act(async () => {
+    action();
+    await jest.advanceTimersByTimeAsync(0);
+  });
+}
+
+const pressOption = name =>
+  runUntilIdle(() => fireEvent.press(getOption(name)));
+
+it('disables iCloud while it is unavailable', async () => {
+  await renderCard({isICloudAvailable: false});
+
+  expect(getOption('iCloud')).toBeDisabled();
+  expect(getOption('This iPhone')).toBeChecked();
+});
+
+it('has no iCloud option on Android', async () => {
+  await renderCard({platform: 'android'});
+
+  expect(screen.getByRole('radio')).toHaveAccessibleName('On this phone');
+});
+
+it('switches without a prompt when there are no files', async () => {
+  const {device} = await renderCard();
+
+  await pressOption('iCloud');
+
+  expect(device.Alert.current).toBeNull();
+  expect(getOption('iCloud')).toBeChecked();
+});
+
+it.each([
+  ['Cancel', 'This iPhone', []],
+  ['Switch without moving', 'iCloud', []],
+  ['Move files', 'iCloud', ['a.md']],
+])('follows the answer %s', async (answer, checkedOption, iCloudPaths) => {
+  const {device, iCloudFiles} = await renderCard({files: {'a.md': 'a'}});
+  await pressOption('iCloud');
+
+  await runUntilIdle(() => device.Alert.pressButton(answer));
+
+  expect(getOption(checkedOption)).toBeChecked();
+  expect(iCloudFiles.listPaths()).toEqual(iCloudPaths);
+});
+
+it('warns that other devices lose the files when leaving iCloud', async () => {
+  const {device} = await renderCard({
+    location: 'icloud',
+    iCloudFiles: {'a.md': 'a'},
+  });
+
+  await pressOption('This iPhone');
+
+  expect(device.Alert.current.message).toContain('other devices will lose');
+});
+
+it('shows progress, and disables both options, during a move', async () => {
+  const {device} = await renderCard({files: {'a.md': 'a', 'b.md': 'b'}});
+  holdOperation(device.fs, 'moveFile');
+  await pressOption('iCloud');
+
+  await runUntilIdle(() => device.Alert.pressButton('Move files'));
+
+  expect(screen.getByText('0 of 2')).toBeVisible();
+  expect(screen.getAllByRole('radio', {disabled: true})).toHaveLength(2);
+});
