@@ -39,11 +39,17 @@ export const NoteRow = observer(function NoteRow({
         itemKey={note.key}
         openRowRef={openRowRef}
         onDelete={() => deleteNote(note)}>
-        <LongPressMenu actions={getMenuActions(note)}>
-          {targetProps => (
-            <NoteCard note={note} onPress={openNote} {...targetProps} />
-          )}
-        </LongPressMenu>
+        {isRevealed => (
+          <LongPressMenu actions={getMenuActions(note)}>
+            {targetProps => (
+              <NoteCard
+                note={note}
+                onPress={isRevealed ? undefined : openNote}
+                {...targetProps}
+              />
+            )}
+          </LongPressMenu>
+        )}
       </SwipeToDelete>
     </View>
   );

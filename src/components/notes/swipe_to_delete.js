@@ -6,8 +6,8 @@ import {CARD_MARGIN} from '../../theme/metrics';
 import {IconButton} from '../controls/icon_button';
 
 /**
- * Reveals a delete button when `children` is swiped left. The rows of one list
- * share `openRowRef`, so that only one of them is open.
+ * Reveals a delete button when `children(isRevealed)` is swiped left. The rows
+ * of one list share `openRowRef`, so that only one of them is open.
  */
 export function SwipeToDelete({itemKey, openRowRef, onDelete, children}) {
   const swipeableRef = useRef(null);
@@ -59,7 +59,7 @@ export function SwipeToDelete({itemKey, openRowRef, onDelete, children}) {
       onSwipeableOpenStartDrag={revealButton}
       onSwipeableClose={() => setIsRevealed(false)}
       childrenContainerStyle={styles.row}>
-      {children}
+      {children(isRevealed)}
     </Swipeable>
   );
 }

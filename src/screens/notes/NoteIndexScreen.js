@@ -1,4 +1,5 @@
 import {useFocusEffect} from '@react-navigation/native';
+import Mic from 'lucide-react-native/icons/mic';
 import Plus from 'lucide-react-native/icons/plus';
 import {observer} from 'mobx-react';
 import {useCallback} from 'react';
@@ -10,15 +11,24 @@ import {NoteList} from '../../components/notes/note_list';
 import {NoteListStatus} from '../../components/notes/note_list_status';
 import {NoteSearch} from '../../components/notes/note_search';
 import {useCreateNote} from '../../components/notes/use_create_note';
+import {useRecordIdea} from '../../components/recording/use_record_idea';
 import {useServices} from '../../components/services_context';
 
 const NoteIndexHeader = observer(function NoteIndexHeader() {
   const {noteListStore, locationStore} = useServices();
   const {directoryPath, selectDirectory} = noteListStore;
   const createNote = useCreateNote();
+  const recordIdea = useRecordIdea();
   return (
     <>
       <LargeHeader title="Notes">
+        <IconButton
+          label="Record an idea"
+          icon={Mic}
+          color="text"
+          background="fill"
+          onPress={() => recordIdea(directoryPath)}
+        />
         <IconButton
           label="New note"
           icon={Plus}
