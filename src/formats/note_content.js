@@ -1,7 +1,7 @@
 import {AppError} from '../utils/errors';
 import {createId} from '../utils/ids';
 import {joinNoteText, parseNoteText, setHeaderFields} from './front_matter';
-import {findDistinctTokens} from './token_markers';
+import {findDistinctTokens, getTokenIds} from './token_markers';
 
 export const MAX_NOTE_BYTES = 2 * 1024 * 1024;
 
@@ -20,10 +20,6 @@ export function assertNoteSize(size) {
   }
 }
 
-function getTokenIds(tokens, type) {
-  return tokens.filter(token => token.type === type).map(({id}) => id);
-}
-
 /** Returns parseNoteText's result with `tokens`, `recordingIds` and `tabIds`. */
 export function parseNoteContent(text) {
   // NUL cannot be displayed. A file that has it is never written back.
@@ -39,9 +35,14 @@ export function parseNoteContent(text) {
   };
 }
 
+/** Removes what a file could not give back: NUL, and unpaired surrogates. */
+export function toStorableText(text) {
+  return text.replace(/\0/g, '').replace(/\p{Cs}/gu, '\uFFFD');
+}
+
 /** Returns the text of a note that has a new id and creation time. */
 export function formatNewNote({header = '', body}, title) {
-  const fields = {id: createId(), title, createdAt: new Date().toISOString()};
+  const fields = {id: createId(), title, createdAt: new Date()};
   return joinNoteText({header: setHeaderFields({header, body}, fields), body});
 }
 
@@ -51,7 +52,7 @@ export function retitleHeader(content, {title, createdAt}) {
     ...(!content.fields.id && {id: createId()}),
     title,
     ...(!content.fields.createdAt && {
-      createdAt: new Date(createdAt).toISOString(),
+      createdAt: new Date(createdAt),
     }),
   });
 }

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import {getByteLength, truncateToBytes} from '../utils/utf8';
+import {truncateToBytes} from '../utils/utf8';
 
 export const MAX_TITLE_LENGTH = 120;
 
@@ -37,6 +37,10 @@ export function appendToTitle(title, suffix) {
   return characters.join('').trimEnd() + suffix;
 }
 
+export function createConflictTitle(title) {
+  return appendToTitle(title, ' (conflict)');
+}
+
 /** Returns `text` as one line within the limit, or a dated title if it is blank. */
 export function normalizeTitle(text, createdAt) {
   const title = text.replace(/[\p{Cc}\u2028\u2029]+/gu, ' ').trim();
@@ -57,11 +61,17 @@ export function createNumberedName(title, number) {
     return {title, fileName: `${slug}.md`};
   }
   const suffix = `-${number}`;
-  const stem = truncateToBytes(slug, MAX_SLUG_BYTES - getByteLength(suffix));
+  const stem = truncateToBytes(slug, MAX_SLUG_BYTES - suffix.length);
   return {
     title: appendToTitle(title, ` ${number}`),
     fileName: `${stem}${suffix}.md`,
   };
+}
+
+/** The same for a file without a title, whose own name is its title. */
+export function createNumberedStemName(stem, number) {
+  const title = `${truncateToBytes(stem, MAX_SLUG_BYTES)} ${number}`;
+  return {title, fileName: `${title}.md`};
 }
 
 /** Returns a visible .md name in one directory, for a name from outside. */

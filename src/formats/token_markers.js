@@ -10,6 +10,10 @@ export function findDistinctTokens(body) {
   return [...new Map(pairs).values()];
 }
 
+export function getTokenIds(tokens, type) {
+  return tokens.filter(token => token.type === type).map(({id}) => id);
+}
+
 /** Repoints the tab markers of `body`. `tabIds` maps old ids to new ones. */
 export function replaceTabMarkers(body, tabIds) {
   return body.replace(TOKEN_MARKER_PATTERN, (marker, type, id) =>

@@ -1,15 +1,16 @@
 import {MediaFiles} from '../storage/MediaFiles';
 import {NoteFiles} from '../storage/NoteFiles';
+import {ConflictVersionResolver} from '../stores/notes/ConflictVersionResolver';
 import {DirectoryStore} from '../stores/DirectoryStore';
-import {MediaIndex} from '../stores/MediaIndex';
+import {MediaIndex} from '../stores/notes/MediaIndex';
 import {MediaStore} from '../stores/MediaStore';
-import {NoteCreator} from '../stores/NoteCreator';
-import {NoteImporter} from '../stores/NoteImporter';
-import {NoteIndex} from '../stores/NoteIndex';
+import {NoteCreator} from '../stores/notes/NoteCreator';
+import {NoteImporter} from '../stores/notes/NoteImporter';
+import {NoteIndex} from '../stores/notes/NoteIndex';
 import {NoteStore} from '../stores/NoteStore';
-import {NoteSynchronizer} from '../stores/NoteSynchronizer';
-import {OpenDocuments} from '../stores/OpenDocuments';
-import {RootRefresher} from '../stores/RootRefresher';
+import {NoteSynchronizer} from '../stores/notes/NoteSynchronizer';
+import {OpenDocuments} from '../stores/notes/OpenDocuments';
+import {RootRefresher} from '../stores/notes/RootRefresher';
 
 export function createNoteServices(device, services) {
   const {storageRoot, messageStore, lifecycle} = services;
@@ -24,6 +25,7 @@ export function createNoteServices(device, services) {
   parts.noteImporter = new NoteImporter(parts);
   parts.synchronizer = new NoteSynchronizer(parts);
   parts.openDocuments = new OpenDocuments(parts);
+  parts.conflictResolver = new ConflictVersionResolver(parts);
   parts.refresher = new RootRefresher(parts);
   const mediaStore = new MediaStore(parts);
   const noteStore = new NoteStore({...parts, mediaStore});

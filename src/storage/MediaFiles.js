@@ -38,7 +38,9 @@ export class MediaFiles {
   /** Resolves to the string under `nameKey`, or to '' if it cannot be read. */
   async readName(path, nameKey) {
     try {
-      const name = JSON.parse(await this.storageRoot.readText(path))[nameKey];
+      const text = await this.storageRoot.readText(path);
+      // trimStart also removes a byte order mark, which JSON.parse rejects.
+      const name = JSON.parse(text.trimStart())[nameKey];
       return typeof name === 'string' ? name : '';
     } catch {
       return '';

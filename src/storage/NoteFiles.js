@@ -1,4 +1,8 @@
-import {assertNoteSize, parseNoteContent} from '../formats/note_content';
+import {
+  assertNoteSize,
+  parseNoteContent,
+  toStorableText,
+} from '../formats/note_content';
 import {createNumberedName, getCollisionKey} from '../formats/note_names';
 import {getByteLength} from '../utils/utf8';
 
@@ -32,7 +36,8 @@ export class NoteFiles {
   }
 
   /** Creates or replaces the file, and resolves to the same shape as read. */
-  async write(path, text) {
+  async write(path, draftText) {
+    const text = toStorableText(draftText);
     const size = getByteLength(text);
     assertNoteSize(size);
     await this.storageRoot.writeText(path, text);
@@ -64,10 +69,16 @@ export class NoteFiles {
    * Resolves to the first numbered {title, fileName} that is free in the
    * directory. `ownFileName` is the file being renamed, which is no collision.
    */
-  async findFreeName({directoryPath, title, ownFileName, firstNumber = 1}) {
+  async findFreeName({
+    directoryPath,
+    title,
+    ownFileName,
+    firstNumber = 1,
+    createName = createNumberedName,
+  }) {
     const takenKeys = await this.listTakenKeys(directoryPath, ownFileName);
     for (let number = firstNumber; ; number++) {
-      const name = createNumberedName(title, number);
+      const name = createName(title, number);
       const key = getCollisionKey(name.fileName);
       if (!takenKeys.has(key)) {
         const isOwnName = ownFileName && getCollisionKey(ownFileName) === key;

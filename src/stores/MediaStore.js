@@ -1,9 +1,17 @@
-import {computed, makeObservable} from 'mobx';
+import {compareShallow, computed, makeObservable} from 'mobx';
 import {MAX_NOTE_BYTES} from '../formats/note_content';
 import {formatTokenMarker, MEDIA_DIRECTORY} from '../formats/tokens';
 import {withUserMessage} from '../utils/app_errors';
 import {Emitter} from '../utils/emitter';
 import {AppError} from '../utils/errors';
+
+/** `holders` are notes or documents. */
+function excludeUsedTokens(tokens, holders) {
+  const usedMarkers = new Set(
+    holders.flatMap(holder => holder.tokens.map(formatTokenMarker)),
+  );
+  return tokens.filter(token => !usedMarkers.has(formatTokenMarker(token)));
+}
 
 /** Which notes use which recordings and tabs, and their deletion. */
 export class MediaStore {
@@ -16,22 +24,23 @@ export class MediaStore {
     this.noteIndex = noteIndex;
     this.mediaIndex = mediaIndex;
     this.openDocuments = openDocuments;
-    makeObservable(this, {orphanTokens: computed});
+    makeObservable(this, {
+      tokensUnusedOnDisk: computed,
+      orphanTokens: computed({equals: compareShallow}),
+    });
   }
 
   /** The media that no note references, or null while any note is unread. */
   get orphanTokens() {
-    if (!this.noteIndex.isEveryNoteRead) {
-      return null;
-    }
-    const usedMarkers = new Set(
-      [...this.noteIndex.notes, ...this.openDocuments.all].flatMap(({tokens}) =>
-        tokens.map(formatTokenMarker),
-      ),
-    );
-    return [...this.mediaIndex.tokens.values()].filter(
-      token => !usedMarkers.has(formatTokenMarker(token)),
-    );
+    return this.noteIndex.isEveryNoteRead
+      ? excludeUsedTokens(this.tokensUnusedOnDisk, this.openDocuments.all)
+      : null;
+  }
+
+  // A separate computed, so that typing does not walk every note.
+  get tokensUnusedOnDisk() {
+    const tokens = [...this.mediaIndex.tokens.values()];
+    return excludeUsedTokens(tokens, this.noteIndex.notes);
   }
 
   /** `listener(token)` is awaited before the files of `token` are deleted. */

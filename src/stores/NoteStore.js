@@ -1,6 +1,9 @@
-import {computed, makeObservable} from 'mobx';
 import {joinNoteText} from '../formats/front_matter';
-import {normalizeTitle} from '../formats/note_names';
+import {
+  createNumberedName,
+  createNumberedStemName,
+  normalizeTitle,
+} from '../formats/note_names';
 import {withUserMessage} from '../utils/app_errors';
 import {AppError} from '../utils/errors';
 import {joinPath} from '../utils/paths';
@@ -16,7 +19,6 @@ export class NoteStore {
     this.openDocuments = collaborators.openDocuments;
     this.refresher = collaborators.refresher;
     this.mediaStore = collaborators.mediaStore;
-    makeObservable(this, {notesByKey: computed({keepAlive: true})});
   }
 
   /** 'loading', 'ready' or 'error'. */
@@ -33,15 +35,11 @@ export class NoteStore {
     return this.noteIndex.notes;
   }
 
-  get notesByKey() {
-    return new Map(this.notes.map(note => [note.key, note]));
-  }
-
   /** Also finds an open note whose file is gone. */
   getNote(key) {
+    const hasKey = note => note.key === key;
     return (
-      this.notesByKey.get(key) ??
-      [...this.noteIndex.retainedNotes].find(note => note.key === key)
+      this.notes.find(hasKey) ?? [...this.noteIndex.retainedNotes].find(hasKey)
     );
   }
 
@@ -49,7 +47,7 @@ export class NoteStore {
     return this.refresher.rescan();
   }
 
-  /** `listener` is awaited after every successful rescan. */
+  /** `listener` is awaited after every rescan, also a failed one. */
   onRescan(listener) {
     return this.refresher.rescanEmitter.subscribe(listener);
   }
@@ -142,13 +140,18 @@ export class NoteStore {
     const noteDocument = this.openDocuments.findDocument(note);
     await noteDocument?.save();
     const movedNote = noteDocument?.note ?? note;
+    // A download can take long, so it must not hold the queue.
+    await withUserMessage(
+      this.storageRoot.download(movedNote.path),
+      'Couldn’t move the note.',
+    );
     const numberedTitle = await withUserMessage(
       this.noteFiles.runExclusive(() =>
         this.moveFile(movedNote, directoryPath),
       ),
       'Couldn’t move the note.',
     );
-    if (numberedTitle && movedNote.content?.fields.title) {
+    if (numberedTitle && movedNote.hasOwnTitle) {
       // The move has succeeded, and a note that cannot be written keeps its title.
       await this.renameNote(movedNote, numberedTitle).catch(() => {});
     }
@@ -166,6 +169,9 @@ export class NoteStore {
           directoryPath,
           title,
           firstNumber: 2,
+          createName: note.hasOwnTitle
+            ? createNumberedName
+            : createNumberedStemName,
         })
       : {title: null, fileName};
     const path = joinPath(directoryPath, name.fileName);

@@ -62,6 +62,11 @@ export class Note {
     return this.content?.fields.title ?? getFileStem(this.fileName);
   }
 
+  /** False when the title is only the file's name. */
+  get hasOwnTitle() {
+    return Boolean(this.content?.fields.title);
+  }
+
   get body() {
     return this.content?.body ?? '';
   }

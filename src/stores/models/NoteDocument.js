@@ -1,4 +1,5 @@
 import {action, makeObservable, observableRef} from 'mobx';
+import {joinNoteText} from '../../formats/front_matter';
 import {retitleHeader} from '../../formats/note_content';
 import {getTitleFieldText, normalizeTitle} from '../../formats/note_names';
 import {
@@ -68,6 +69,10 @@ export class NoteDocument {
       this.body !== this.saved.body ||
       this.resolvedTitle !== this.saved.title
     );
+  }
+
+  get needsSave() {
+    return this.hasUnsavedEdits || this.isRenameRequested;
   }
 
   /** The distinct tokens of `body`. */
@@ -176,12 +181,21 @@ export class NoteDocument {
     return {header, body: this.body};
   }
 
-  /** Replaces the title and body with those of `file`. */
+  /** Whether `fileText` has changes that writing the draft would overwrite. */
+  conflictsWith(fileText) {
+    return (
+      fileText !== this.saved.text &&
+      fileText !== joinNoteText(this.createDraft())
+    );
+  }
+
+  /** Takes over the file's content. There must be no unsaved edits. */
   loadFile(file) {
+    const hasNewTitle = this.note.title !== this.saved?.title;
     this.markSaved(file, file.content, this.note.title);
-    this.committedTitle = this.note.title;
-    this.isRenameRequested = false;
-    this.title = getTitleFieldText(this.note.title);
+    if (hasNewTitle || !file.isUtf8) {
+      this.markRenamed(this.title);
+    }
     this.readOnlyReason = file.isUtf8 ? null : NOT_UTF8_REASON;
     this.replaceBody(file.content.body);
   }

@@ -1,5 +1,5 @@
 import {makeObservable, observableRef, runInAction} from 'mobx';
-import {BATCH_SIZE, yieldToEventLoop} from '../utils/batches';
+import {BATCH_SIZE, yieldToEventLoop} from '../../utils/batches';
 
 /** Reads the content of notes in batches, and lets input run between them. */
 export class NoteIndexer {

@@ -1,11 +1,11 @@
-import {assertNoteSize, parseNoteContent} from '../formats/note_content';
+import {assertNoteSize, parseNoteContent} from '../../formats/note_content';
 import {
   getFileStem,
   normalizeTitle,
   sanitizeFileName,
-} from '../formats/note_names';
-import {AppError} from '../utils/errors';
-import {joinPath} from '../utils/paths';
+} from '../../formats/note_names';
+import {AppError} from '../../utils/errors';
+import {joinPath} from '../../utils/paths';
 
 /** Adds Markdown files from outside the root without replacing any note. */
 export class NoteImporter {

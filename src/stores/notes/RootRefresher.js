@@ -1,6 +1,6 @@
-import {removeStaleFiles} from '../storage/temporary_files';
-import {MAX_DIRECTORY_DEPTH} from '../storage/root_scan';
-import {Emitter} from '../utils/emitter';
+import {removeStaleFiles} from '../../storage/temporary_files';
+import {MAX_DIRECTORY_DEPTH} from '../../storage/root_scan';
+import {Emitter} from '../../utils/emitter';
 
 /** Picks up what other apps and devices have changed under the root. */
 export class RootRefresher {
@@ -12,18 +12,16 @@ export class RootRefresher {
     this.storageRoot = collaborators.storageRoot;
     this.noteFiles = collaborators.noteFiles;
     this.noteIndex = collaborators.noteIndex;
-    this.synchronizer = collaborators.synchronizer;
+    this.conflictResolver = collaborators.conflictResolver;
     this.openDocuments = collaborators.openDocuments;
     this.messageStore = collaborators.messageStore;
   }
 
   /** Never rejects: a failed scan sets the index's status to 'error'. */
   async rescan() {
-    try {
-      await this.noteFiles.runExclusive(() => this.scanAndMaintain());
-    } catch {
-      return;
-    }
+    await this.noteFiles
+      .runExclusive(() => this.scanAndMaintain())
+      .catch(() => {});
     await this.refreshDocuments();
     await this.rescanEmitter.emit();
   }
@@ -37,23 +35,7 @@ export class RootRefresher {
       listing.temporaryFiles,
       this.launchedAt,
     );
-    for (const entry of listing.notes) {
-      if (entry.hasConflicts && entry.isDownloaded) {
-        await this.copyConflictVersions(entry.path);
-      }
-    }
-  }
-
-  async copyConflictVersions(path) {
-    const note = this.noteIndex.getNotesByPath().get(path);
-    try {
-      await this.synchronizer.copyConflictVersions(note);
-    } catch {
-      // iCloud keeps an unresolved version, so the next scan tries again.
-      this.messageStore.showToast(
-        `Couldn’t copy the other version of “${note.title}”. It’s still in iCloud.`,
-      );
-    }
+    await this.conflictResolver.resolveAll();
   }
 
   async refreshDocuments() {

@@ -1,8 +1,9 @@
-import {joinNoteText} from '../formats/front_matter';
-import {appendToTitle} from '../formats/note_names';
-import {withUserMessage} from '../utils/app_errors';
-import {AppError, getUserMessage} from '../utils/errors';
-import {NoteDocument} from './models/NoteDocument';
+import {action, makeObservable, observable} from 'mobx';
+import {joinNoteText} from '../../formats/front_matter';
+import {appendToTitle} from '../../formats/note_names';
+import {withUserMessage} from '../../utils/app_errors';
+import {getUserMessage} from '../../utils/errors';
+import {NoteDocument} from '../models/NoteDocument';
 
 const SAVE_BANNER_KEY = 'note-save';
 
@@ -11,7 +12,7 @@ const SAVE_BANNER_KEY = 'note-save';
  * for as long as its text has not reached the disk.
  */
 export class OpenDocuments {
-  holderCounts = new Map();
+  holderCounts = observable.map({}, {deep: false});
   saveErrors = new Map();
 
   constructor(collaborators) {
@@ -21,6 +22,11 @@ export class OpenDocuments {
     this.noteCreator = collaborators.noteCreator;
     this.synchronizer = collaborators.synchronizer;
     this.messageStore = collaborators.messageStore;
+    makeObservable(this, {
+      addHolder: action,
+      closeDocument: action,
+      releaseDocument: action,
+    });
   }
 
   get all() {
@@ -39,10 +45,14 @@ export class OpenDocuments {
     return this.noteFiles.runExclusive(async () => {
       const noteDocument =
         this.findDocument(note) ?? (await this.readDocument(note));
-      const holderCount = this.holderCounts.get(noteDocument) ?? 0;
-      this.holderCounts.set(noteDocument, holderCount + 1);
+      this.addHolder(noteDocument);
       return noteDocument;
     });
+  }
+
+  addHolder(noteDocument) {
+    const holderCount = this.holderCounts.get(noteDocument) ?? 0;
+    this.holderCounts.set(noteDocument, holderCount + 1);
   }
 
   async readDocument(note) {
@@ -76,7 +86,7 @@ export class OpenDocuments {
   /** The Autosaver's task. It writes nothing unless there is an edit. */
   async saveDocument(noteDocument) {
     await noteDocument.flushEdits();
-    if (noteDocument.hasUnsavedEdits || noteDocument.isRenameRequested) {
+    if (noteDocument.needsSave) {
       await this.synchronizeDocument(noteDocument);
     }
   }
@@ -111,7 +121,7 @@ export class OpenDocuments {
     } else {
       this.saveErrors.delete(noteDocument);
       const isUnused = this.holderCounts.get(noteDocument) === 0;
-      if (isUnused && !noteDocument.hasUnsavedEdits) {
+      if (isUnused && !noteDocument.needsSave) {
         this.releaseDocument(noteDocument);
       }
     }
@@ -154,13 +164,11 @@ export class OpenDocuments {
   async createEditableCopy({note, saved, body}) {
     const copy = await withUserMessage(
       this.noteFiles.runExclusive(() =>
-        this.noteCreator.createNote({
-          directoryPath: note.directoryPath,
-          title: appendToTitle(note.title, ' (copy)'),
-          header: saved.header,
-          body,
-          tabIds: note.tabIds,
-        }),
+        this.noteCreator.createCopy(
+          note,
+          appendToTitle(note.title, ' (copy)'),
+          {header: saved.header, body},
+        ),
       ),
       'Couldn’t make a copy of this note.',
     );

@@ -1,9 +1,7 @@
-import {joinNoteText} from '../formats/front_matter';
-import {NoteSizeError, parseNoteContent} from '../formats/note_content';
-import {appendToTitle} from '../formats/note_names';
-import {joinPath} from '../utils/paths';
-
-const CONFLICT_SUFFIX = ' (conflict)';
+import {joinNoteText} from '../../formats/front_matter';
+import {NoteSizeError} from '../../formats/note_content';
+import {createConflictTitle} from '../../formats/note_names';
+import {joinPath} from '../../utils/paths';
 
 /**
  * Brings an open note and its file into agreement without losing either side.
@@ -22,22 +20,19 @@ export class NoteSynchronizer {
     const {note} = noteDocument;
     const status = await this.locateFile(note);
     const file = status === 'available' ? await this.readFile(note) : null;
-    const isUnchanged = file?.text === noteDocument.saved.text;
-    const hasNothingToWrite =
-      !noteDocument.hasUnsavedEdits &&
-      !(isUnchanged && noteDocument.isRenameRequested);
+    if (file && !noteDocument.hasUnsavedEdits) {
+      this.noteIndex.recordRead(note, file);
+      noteDocument.loadFile(file);
+    }
 
-    if (hasNothingToWrite) {
-      noteDocument.isRenameRequested = false;
-      if (file) {
-        this.noteIndex.recordRead(note, file);
-        noteDocument.loadFile(file);
-      }
-    } else if (status === 'missing') {
+    if (!noteDocument.needsSave) {
+      return;
+    }
+    if (status === 'missing') {
       await this.writeEdits(noteDocument, null);
       // The note's directory may have been created again too.
       await this.noteIndex.scan();
-    } else if (isUnchanged || this.hasSameEdits(noteDocument, file)) {
+    } else if (file && !noteDocument.conflictsWith(file.text)) {
       await this.writeEdits(noteDocument, file);
     } else {
       await this.writeConflictCopy(noteDocument, file);
@@ -63,10 +58,6 @@ export class NoteSynchronizer {
       }
       throw error;
     });
-  }
-
-  hasSameEdits(noteDocument, file) {
-    return file?.text === joinNoteText(noteDocument.createDraft());
   }
 
   /** `currentFile` is what the note's path holds now, or null if it is free. */
@@ -102,14 +93,12 @@ export class NoteSynchronizer {
 
   /** `outsideFile` is null if the outside version cannot be read here. */
   async writeConflictCopy(noteDocument, outsideFile) {
-    const {note, resolvedTitle, saved, body} = noteDocument;
-    const copy = await this.noteCreator.createNote({
-      directoryPath: note.directoryPath,
-      title: appendToTitle(resolvedTitle, CONFLICT_SUFFIX),
-      header: saved.header,
-      body,
-      tabIds: parseNoteContent(body).tabIds,
-    });
+    const {note, resolvedTitle} = noteDocument;
+    const copy = await this.noteCreator.createCopy(
+      note,
+      createConflictTitle(resolvedTitle),
+      {header: noteDocument.saved.header, body: noteDocument.body},
+    );
     if (outsideFile) {
       this.noteIndex.recordRead(note, outsideFile);
     }
@@ -121,31 +110,5 @@ export class NoteSynchronizer {
     this.messageStore.showToast(
       `“${note.title}” also changed elsewhere. Your version is “${copy.note.title}”.`,
     );
-  }
-
-  /** Turns iCloud's conflict versions of `note` into conflict copies. */
-  async copyConflictVersions(note) {
-    const versions = await this.storageRoot.exportConflictVersions(note.path);
-    const current = await this.noteFiles.read(note.path);
-    const savedTexts = new Set([current.text]);
-    this.noteIndex.recordRead(note, current);
-    for (const version of versions) {
-      if (!savedTexts.has(version.text)) {
-        const content = parseNoteContent(version.text);
-        const title = content.fields.title ?? note.title;
-        const copy = await this.noteCreator.createNote({
-          directoryPath: note.directoryPath,
-          title: appendToTitle(title, CONFLICT_SUFFIX),
-          header: content.header,
-          body: content.body,
-          tabIds: content.tabIds,
-        });
-        savedTexts.add(version.text);
-        this.messageStore.showToast(
-          `“${note.title}” changed on two devices. The other version is “${copy.note.title}”.`,
-        );
-      }
-      await version.resolve();
-    }
   }
 }

@@ -1,7 +1,14 @@
-import {action, makeObservable, observableRef, runInAction, when} from 'mobx';
-import {scanRoot} from '../storage/root_scan';
-import {AppError} from '../utils/errors';
-import {Note} from './models/Note';
+import {
+  action,
+  computed,
+  makeObservable,
+  observableRef,
+  runInAction,
+  when,
+} from 'mobx';
+import {scanRoot} from '../../storage/root_scan';
+import {AppError} from '../../utils/errors';
+import {Note} from '../models/Note';
 import {NoteIndexer} from './NoteIndexer';
 
 function hasFileChanged(previousEntry, entry) {
@@ -12,10 +19,11 @@ function hasFileChanged(previousEntry, entry) {
   );
 }
 
+// A file from elsewhere has no id, and is recognized by its body.
 function isSameNote(note, content) {
   return note.id
     ? content.fields.id === note.id
-    : !content.fields.id && content.body === note.body;
+    : !content.fields.id && note.body !== '' && content.body === note.body;
 }
 
 /**
@@ -40,6 +48,7 @@ export class NoteIndex {
       status: observableRef,
       notes: observableRef,
       listing: observableRef,
+      isEveryNoteRead: computed,
       applyListing: action,
       recordRead: action,
       recordWrite: action,
@@ -173,7 +182,9 @@ export class NoteIndex {
 
   /** Records the result of NoteFiles.read. The next scan updates the times. */
   recordRead(note, {content}) {
-    note.updateEntry({isDownloaded: true});
+    if (!note.isDownloaded) {
+      note.updateEntry({isDownloaded: true});
+    }
     note.setContent(content);
     this.indexer.dequeue(note);
   }

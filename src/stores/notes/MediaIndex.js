@@ -1,7 +1,7 @@
 import {action, makeObservable, observable, runInAction} from 'mobx';
-import {formatTokenMarker} from '../formats/tokens';
-import {parseMediaFileName} from '../storage/MediaFiles';
-import {BATCH_SIZE, yieldToEventLoop} from '../utils/batches';
+import {formatTokenMarker} from '../../formats/tokens';
+import {parseMediaFileName} from '../../storage/MediaFiles';
+import {BATCH_SIZE, yieldToEventLoop} from '../../utils/batches';
 
 /** The media files that exist, and their names. Both are keyed by token marker. */
 export class MediaIndex {

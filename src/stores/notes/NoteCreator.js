@@ -1,7 +1,11 @@
-import {joinNoteText, parseNoteText} from '../formats/front_matter';
-import {formatNewNote} from '../formats/note_content';
-import {replaceTabMarkers} from '../formats/token_markers';
-import {joinPath} from '../utils/paths';
+import {joinNoteText, parseNoteText} from '../../formats/front_matter';
+import {formatNewNote} from '../../formats/note_content';
+import {
+  findDistinctTokens,
+  getTokenIds,
+  replaceTabMarkers,
+} from '../../formats/token_markers';
+import {joinPath} from '../../utils/paths';
 
 /** Writes new notes and copies. Call it inside NoteFiles.runExclusive. */
 export class NoteCreator {
@@ -16,6 +20,13 @@ export class NoteCreator {
   async createFile(path, text) {
     const file = await this.noteFiles.write(path, text);
     return {note: this.noteIndex.recordCreation(path, file), file};
+  }
+
+  /** Writes a version of `note` beside it, with its own tabs. Resolves as createNote. */
+  createCopy(note, title, {header, body}) {
+    const tabIds = getTokenIds(findDistinctTokens(body), 'tab');
+    const {directoryPath} = note;
+    return this.createNote({directoryPath, title, header, body, tabIds});
   }
 
   /**
