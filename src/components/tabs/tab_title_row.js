@@ -9,11 +9,6 @@ import {MAX_COMPACT_FONT_SCALE} from '../../theme/typography';
 import {AppTextInput} from '../controls/app_text_input';
 import {IconButton} from '../controls/icon_button';
 
-const PLAY_FROM_BAR_ACTION = {
-  name: 'longpress',
-  label: 'Play from the selected bar',
-};
-
 /** The name of the tab, with its repeat and play buttons. */
 export const TabTitleRow = observer(function TabTitleRow({editor, player}) {
   const {draft} = editor;
@@ -68,7 +63,9 @@ export const TabTitleRow = observer(function TabTitleRow({editor, player}) {
         isFilled
         color="onAccent"
         background="accent"
-        accessibilityActions={[PLAY_FROM_BAR_ACTION]}
+        accessibilityActions={[
+          {name: 'playFromBar', label: 'Play from the selected bar'},
+        ]}
         onAccessibilityAction={playFromSelectedBar}
         onLongPress={playFromSelectedBar}
         onPress={togglePlayback}

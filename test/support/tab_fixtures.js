@@ -1,0 +1,31 @@
+import {createEmptyTab} from '../../src/formats/tab';
+import {serializeTabJson} from '../../src/formats/tab_json';
+import {getTabPath} from '../../src/formats/tokens';
+import {STANDARD_TUNING} from '../../src/formats/tunings';
+
+export const TAB_ID = '7c9e6679-7425-40de-944b-e07fc1f90ae7';
+export const TAB_PATH = getTabPath(TAB_ID);
+
+/** `fretsByString` is keyed by string number; string 1 is the highest. */
+export function buildColumn(fretsByString = {}, overrides = {}) {
+  const frets = STANDARD_TUNING.map(
+    (_, index) => fretsByString[index + 1] ?? null,
+  );
+  return {frets, technique: null, barLine: false, ...overrides};
+}
+
+/** Returns a new tab in standard tuning, named "Intro riff". */
+export function buildTab(overrides = {}) {
+  return {...createEmptyTab(STANDARD_TUNING), name: 'Intro riff', ...overrides};
+}
+
+export function buildTabText(overrides = {}) {
+  return serializeTabJson(buildTab({id: TAB_ID, ...overrides}));
+}
+
+/** Returns bars of eight columns, each column with a fret on string 3. */
+export function buildColumns(count) {
+  return Array.from({length: count}, (_, index) =>
+    buildColumn({3: index % 10}, {barLine: index % 8 === 7}),
+  );
+}
