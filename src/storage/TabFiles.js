@@ -61,19 +61,15 @@ export class TabFiles {
   }
 
   /**
-   * Writes `tab` over the file if that is missing or still holds `baseText`,
-   * and under a new id otherwise. Resolves to {id, text}.
+   * Writes `tab` over the file if that loses nothing but `baseText`, and under
+   * a new id otherwise. Resolves to {id, text}.
    */
   save(id, tab, baseText) {
-    return this.runExclusive(id, async () => {
-      const path = getTabPath(id);
-      const isUnchanged =
-        (await this.storageRoot.getFileStatus(path)) === 'missing' ||
-        (await this.storageRoot.readText(path)) === baseText;
-      return isUnchanged
+    return this.runExclusive(id, async () =>
+      (await this.canOverwrite(getTabPath(id), baseText))
         ? {id, text: await this.write(id, tab)}
-        : this.create(tab);
-    });
+        : this.create(tab),
+    );
   }
 
   /** Saves each iCloud conflict version under a new id, passed to `onCopied`. */
@@ -90,6 +86,22 @@ export class TabFiles {
         await version.resolve();
       }
     });
+  }
+
+  async canOverwrite(path, baseText) {
+    const status = await this.storageRoot.getFileStatus(path);
+    if (status === 'missing') {
+      return true;
+    }
+    try {
+      return (await this.storageRoot.readText(path)) === baseText;
+    } catch (error) {
+      // Offline, an evicted file cannot be compared, and the edits must not wait.
+      if (status === 'not-downloaded') {
+        return false;
+      }
+      throw error;
+    }
   }
 
   async readValidText(path) {

@@ -1,7 +1,7 @@
 import {KeyedQueue} from '../utils/keyed_queue';
 
 const BANNER_KEY = 'tab-conflict';
-const CONFLICT_MESSAGE = 'A tab was also changed somewhere else.';
+const CONFLICT_MESSAGE = 'A tab’s file changed outside Riffleaf.';
 
 /** Puts the conflict copy of a tab into a note, right after the original. */
 export class TabConflictLinker {

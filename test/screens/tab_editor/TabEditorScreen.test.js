@@ -108,9 +108,9 @@ describe('the tab editor', () => {
     await pressLabel('Digit 4');
     stopSpying();
 
-    expect(
-      new Set(reactionNames.filter(name => name.startsWith('observer'))),
-    ).toEqual(new Set(['observerGridRow']));
+    expect(reactionNames.filter(name => name.startsWith('observer'))).toEqual([
+      'observerGridRow',
+    ]);
     expect(screen.getAllByLabelText(/^String 1,/).length).toBeLessThan(100);
   });
 });
