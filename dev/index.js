@@ -1,5 +1,4 @@
 import {AppRegistry} from 'react-native';
-import {EnrichedTextInput} from 'react-native-enriched-html';
 import {name as appName} from '../app.json';
 import {createApp} from '../src/create_app';
 import {createFakeFs} from '../test/fakes/fs';
@@ -7,6 +6,7 @@ import {createFakeAppState} from '../test/fakes/system';
 import {renderControls} from './controls';
 import {browserAlert} from './fakes/alert';
 import {createBrowserAudioLibraries} from './fakes/audio_libraries';
+import {BrowserEnrichedTextInput} from './fakes/enriched_text_input';
 import {httpVolume} from './fakes/http_volume';
 import {createFakeICloudContainer} from './fakes/icloud_container';
 import {BrowserMenuView} from './fakes/menu_view';
@@ -35,7 +35,7 @@ const device = {
   AppState: createFakeAppState(),
   AsyncStorage: browserAsyncStorage,
   Clipboard: browserClipboard,
-  EnrichedTextInput,
+  EnrichedTextInput: BrowserEnrichedTextInput,
   ICloudContainer: createFakeICloudContainer(fakeOptions),
   Linking: createBrowserLinking(),
   MenuView: BrowserMenuView,

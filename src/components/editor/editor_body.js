@@ -1,0 +1,103 @@
+import {observer} from 'mobx-react';
+import {useEffect, useState} from 'react';
+import {Pressable, View} from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardEvents,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {createStyleHook} from '../../theme/theme_context';
+import {TEXT_STYLES} from '../../theme/typography';
+import {ChipViewportProvider, useChipViewport} from '../playback/chip_viewport';
+import {PlayerBar} from '../playback/player_bar';
+import {FormatToolbar} from './format_toolbar';
+import {NoteBlocks} from './note_blocks';
+import {ScrollWindow} from './scroll_window';
+import {TitleField} from './title_field';
+
+const CARET_MARGIN = TEXT_STYLES.body.lineHeight;
+
+function useKeyboardVisibility(caret) {
+  useEffect(() => {
+    const subscriptions = [
+      KeyboardEvents.addListener('keyboardWillShow', () =>
+        caret.handleKeyboardChange(true),
+      ),
+      KeyboardEvents.addListener('keyboardWillHide', () =>
+        caret.handleKeyboardChange(false),
+      ),
+    ];
+    return () => subscriptions.forEach(subscription => subscription.remove());
+  }, [caret]);
+}
+
+/** The scrolling note, and the bars that stay above the keyboard. */
+export const EditorBody = observer(function EditorBody({
+  editor,
+  shouldFocusTitle,
+}) {
+  const styles = useStyles();
+  const {bottom} = useSafeAreaInsets();
+  const viewport = useChipViewport();
+  const [scrollWindow] = useState(() => new ScrollWindow());
+  const [barsHeight, setBarsHeight] = useState(0);
+  const {isReadMode} = editor;
+  useKeyboardVisibility(editor.caret);
+
+  function handleScroll({nativeEvent}) {
+    scrollWindow.update({top: nativeEvent.contentOffset.y});
+    viewport.onScroll();
+  }
+
+  return (
+    <ChipViewportProvider value={viewport}>
+      <View
+        ref={viewport.viewportRef}
+        collapsable={false}
+        onLayout={({nativeEvent}) =>
+          scrollWindow.update({height: nativeEvent.layout.height})
+        }
+        style={styles.viewport}>
+        <KeyboardAwareScrollView
+          bottomOffset={barsHeight + CARET_MARGIN}
+          keyboardShouldPersistTaps="always"
+          keyboardDismissMode="interactive"
+          scrollEventThrottle={16}
+          onScroll={handleScroll}
+          contentContainerStyle={styles.content}>
+          <TitleField editor={editor} shouldFocus={shouldFocusTitle} />
+          <NoteBlocks editor={editor} scrollWindow={scrollWindow} />
+          {isReadMode ? (
+            <View style={styles.end} />
+          ) : (
+            <Pressable
+              role="button"
+              aria-label="Continue writing"
+              onPress={() => editor.text.focusEnd()}
+              style={styles.end}
+            />
+          )}
+        </KeyboardAwareScrollView>
+      </View>
+      <KeyboardStickyView offset={{opened: bottom}}>
+        <View style={[!isReadMode && styles.bars, {paddingBottom: bottom}]}>
+          <View
+            onLayout={({nativeEvent}) =>
+              setBarsHeight(nativeEvent.layout.height)
+            }>
+            <PlayerBar />
+            {!isReadMode && <FormatToolbar editor={editor} />}
+          </View>
+        </View>
+      </KeyboardStickyView>
+    </ChipViewportProvider>
+  );
+});
+
+const useStyles = createStyleHook(colors => ({
+  viewport: {flex: 1},
+  content: {flexGrow: 1},
+  end: {flexGrow: 1, minHeight: 120},
+  bars: {backgroundColor: colors.surface},
+}));

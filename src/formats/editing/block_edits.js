@@ -1,0 +1,87 @@
+import {sliceLine} from '../markdown/blocks';
+import {
+  BLANK_LINE,
+  createLine,
+  isBlankLine,
+  spliceLine,
+  trimTrailingBlankLines,
+} from '../markdown/line';
+import {attachSource} from '../markdown/note_lines';
+import {sliceRuns} from '../markdown/runs';
+import {alignLines} from './line_alignment';
+
+/** Returns `nextLines` as note lines. An unchanged line keeps its source. */
+function reuseSources(previousLines, nextLines) {
+  const previousIndexes = alignLines(
+    previousLines.map(line => line.key),
+    nextLines.map(line => line.key),
+  );
+  let precedingLine;
+  return nextLines.map((line, index) => {
+    const previousLine = previousLines[previousIndexes[index]];
+    precedingLine =
+      previousLine?.key === line.key
+        ? previousLine
+        : attachSource(line, previousLine ?? precedingLine);
+    return precedingLine;
+  });
+}
+
+/**
+ * The inputs lose blank lines at their end, so those of `block` are kept and
+ * those of `inputLines` are ignored.
+ */
+function restoreTrailingBlankLines(block, inputLines) {
+  const lines = trimTrailingBlankLines(inputLines);
+  // Text typed into a blank block replaces its first blank line.
+  const textLineCount = trimTrailingBlankLines(block.lines).length || 1;
+  return lines.concat(block.lines.slice(textLineCount));
+}
+
+function joinLines(first, second) {
+  return spliceLine(first, Infinity, Infinity, second.runs);
+}
+
+/**
+ * Returns `noteLines` with `inputLines` as the text of `blocks[blockIndex]`. A
+ * token that shared a line with that text stays on it while it can.
+ */
+export function replaceBlockLines(noteLines, blocks, blockIndex, inputLines) {
+  const block = blocks[blockIndex];
+  const markerBefore = blocks[blockIndex - 1]?.marker;
+  const markerAfter = block.marker;
+  const lines = restoreTrailingBlankLines(block, inputLines);
+  const hasLastText = lines.length > 0 && !isBlankLine(lines.at(-1));
+
+  if (markerBefore) {
+    const {lineIndex, end} = markerBefore;
+    const head = sliceLine(noteLines[lineIndex], 0, end);
+    const isJoined =
+      block.firstOffset > 0 &&
+      lines[0]?.type === 'paragraph' &&
+      !isBlankLine(lines[0]);
+    lines.unshift(isJoined ? joinLines(head, lines.shift()) : head);
+  }
+  if (markerAfter) {
+    const {lineIndex, start} = markerAfter;
+    const runs = sliceRuns(noteLines[lineIndex].runs, start);
+    const tail = createLine('paragraph', runs);
+    const isJoined =
+      block.lines.length > 0 &&
+      block.firstIndex + block.lines.length > lineIndex &&
+      hasLastText;
+    lines.push(isJoined ? joinLines(lines.pop(), tail) : tail);
+  }
+
+  const startIndex = markerBefore?.lineIndex ?? 0;
+  const endIndex = markerAfter ? markerAfter.lineIndex + 1 : noteLines.length;
+  return noteLines
+    .slice(0, startIndex)
+    .concat(
+      reuseSources(
+        noteLines.slice(startIndex, endIndex),
+        lines.length > 0 ? lines : [BLANK_LINE],
+      ),
+      noteLines.slice(endIndex),
+    );
+}

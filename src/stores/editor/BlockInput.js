@@ -1,0 +1,236 @@
+import {action, makeObservable, observable, observableRef} from 'mobx';
+import {
+  removeHiddenCharacters,
+  toOffset,
+  toPosition,
+} from '../../formats/editing/positions';
+import {createId} from '../../utils/ids';
+import {BackspaceDetector} from './BackspaceDetector';
+import {InputContent} from './InputContent';
+
+/** Each style's name in an onChangeState event, and the command that toggles it. */
+const STYLES = {
+  heading1: {stateName: 'h1', toggle: view => view.toggleH1()},
+  heading2: {stateName: 'h2', toggle: view => view.toggleH2()},
+  bold: {stateName: 'bold', toggle: view => view.toggleBold()},
+  italic: {stateName: 'italic', toggle: view => view.toggleItalic()},
+  checkbox: {
+    stateName: 'checkboxList',
+    toggle: view => view.toggleCheckboxList(false),
+  },
+  bullet: {
+    stateName: 'unorderedList',
+    toggle: view => view.toggleUnorderedList(),
+  },
+  quote: {stateName: 'blockQuote', toggle: view => view.toggleBlockQuote()},
+  link: {stateName: 'link'},
+};
+
+const CONTINUED_TYPES = ['checkbox', 'bullet', 'quote'];
+
+/**
+ * The selection, styles and keys of one text block's input. `listener` is the
+ * NoteEditor, and `content` holds the text.
+ */
+export class BlockInput {
+  key = createId();
+  activeStyles = [];
+  isRequested = false;
+  isFocused = false;
+  reportedSelection = null;
+  requestedOffset = null;
+  pendingCommands = [];
+
+  constructor({lines, platform, uiThread, listener}) {
+    this.platform = platform;
+    this.listener = listener;
+    this.content = new InputContent({
+      lines,
+      uiThread,
+      onChange: () => listener.handleContentChange(this),
+      onUnsupportedMarkup: () => this.removeUnsupportedMarkup(),
+    });
+    this.backspaceDetector = new BackspaceDetector(() =>
+      listener.handleBackspaceAtStart(this),
+    );
+    makeObservable(this, {
+      activeStyles: observableRef,
+      isRequested: observable,
+      requestView: action,
+      handleState: action,
+    });
+  }
+
+  /** The selection as offsets. An input starts with its caret at the end. */
+  get selection() {
+    const {lines, textLength} = this.content;
+    if (!this.reportedSelection) {
+      const offset = this.requestedOffset ?? textLength;
+      return {start: offset, end: offset};
+    }
+    const {start, end} = this.reportedSelection;
+    return this.platform === 'ios'
+      ? {
+          start: removeHiddenCharacters(lines, start),
+          end: removeHiddenCharacters(lines, end),
+        }
+      : {start, end};
+  }
+
+  /** Makes a block that is drawn as static text mount its input. */
+  requestView() {
+    this.isRequested = true;
+  }
+
+  attachView(viewRef, initialValue) {
+    this.content.attachView(viewRef, initialValue);
+    this.pendingCommands.splice(0).forEach(command => this.run(command));
+  }
+
+  detachView() {
+    this.content.detachView();
+    this.isFocused = false;
+    this.reportedSelection = null;
+  }
+
+  /** Runs `command` on the view, as soon as that is mounted. */
+  run(command) {
+    if (this.content.view) {
+      command(this.content.view);
+    } else {
+      this.pendingCommands.push(command);
+    }
+  }
+
+  load(lines) {
+    this.reportedSelection = null;
+    this.requestedOffset = null;
+    this.content.load(lines);
+  }
+
+  /** Focuses the input, with the caret at `offset` if that is given. */
+  focus(offset) {
+    this.requestView();
+    if (offset !== undefined) {
+      this.reportedSelection = null;
+      this.requestedOffset = offset;
+    }
+    this.run(view => {
+      view.focus();
+      if (offset !== undefined) {
+        view.setSelection(offset, offset);
+      }
+    });
+  }
+
+  blur() {
+    if (this.isFocused) {
+      this.content.view?.blur();
+    }
+  }
+
+  toggleStyle(name) {
+    this.run(view => {
+      this.content.isTouched = true;
+      STYLES[name].toggle(view);
+      this.readStyles();
+    });
+  }
+
+  /** A long block has no event for a change of style alone. */
+  readStyles() {
+    if (this.content.isLong) {
+      this.content.mayHaveNewStyles = true;
+      this.content.read();
+    }
+  }
+
+  async removeUnsupportedMarkup() {
+    // The caret's position after a paste is reported after the HTML.
+    await Promise.resolve();
+    const {end} = this.selection;
+    this.load(this.content.lines);
+    if (this.isFocused) {
+      this.focus(end);
+    }
+  }
+
+  /** The inputs answer Return on an empty item with a second empty item. */
+  async leaveEmptyItem() {
+    // The key is reported before the input has applied it.
+    await Promise.resolve();
+    await this.content.read();
+    const {lines} = this.content;
+    const {lineIndex} = toPosition(lines, this.selection.start);
+    const [item, addedItem] = [lines[lineIndex - 1], lines[lineIndex]];
+    if (
+      item?.text === '' &&
+      addedItem?.text === '' &&
+      item.type === addedItem.type &&
+      CONTINUED_TYPES.includes(item.type)
+    ) {
+      this.load(lines.filter((_, index) => index !== lineIndex));
+      this.listener.handleContentChange(this);
+      this.focus(toOffset(lines, {lineIndex: lineIndex - 1, offset: 0}));
+      this.toggleStyle(item.type);
+    }
+  }
+
+  handleFocus() {
+    this.isFocused = true;
+    this.content.isTouched = true;
+    this.listener.caret.handleFocus(this);
+  }
+
+  handleBlur() {
+    this.isFocused = false;
+  }
+
+  handleTouchStart() {
+    this.content.isTouched = true;
+  }
+
+  /** A tap on a checkbox changes neither the text nor, on Android, the caret. */
+  handleTouchEnd() {
+    if (this.content.lines.some(line => line.type === 'checkbox')) {
+      this.readStyles();
+    }
+  }
+
+  handleText(text) {
+    this.backspaceDetector.handleChange();
+    if (this.content.isListening) {
+      this.content.mayHaveNewStyles ||= this.activeStyles.length > 0;
+      this.content.handleText(text);
+      this.listener.handleTyping(this);
+    }
+  }
+
+  handleSelection({start, end}) {
+    this.reportedSelection = {start, end};
+    if (end > 0) {
+      this.listener.caret.selectToken(null);
+    }
+  }
+
+  handleState(state) {
+    this.activeStyles = Object.keys(STYLES).filter(
+      name => state[STYLES[name].stateName].isActive,
+    );
+    this.content.mayHaveNewStyles ||=
+      this.content.isTouched && this.activeStyles.length > 0;
+  }
+
+  handleKey(key) {
+    if (key === 'Enter') {
+      if (this.activeStyles.some(name => CONTINUED_TYPES.includes(name))) {
+        this.leaveEmptyItem();
+      }
+    } else if (key === 'Backspace' && this.selection.end === 0) {
+      // On a styled line, the input uses this key to remove the style.
+      if ((this.content.lines[0]?.type ?? 'paragraph') === 'paragraph') {
+        this.backspaceDetector.handleBackspace();
+      }
+    }
+  }
+}
