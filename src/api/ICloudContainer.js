@@ -7,9 +7,9 @@ import {AppError} from '../utils/errors';
  * unavailable, and every change goes through NSFileCoordinator.
  */
 export class ICloudContainer {
-  constructor({ICloudContainer: nativeModule, platform}) {
+  constructor({ICloudContainer: nativeModule}) {
     this.nativeModule = nativeModule;
-    this.isSupported = platform === 'ios';
+    this.isSupported = Boolean(nativeModule);
   }
 
   async isAvailable() {

@@ -1,6 +1,7 @@
 import {autorun} from 'mobx';
 import {ICloudContainer} from '../api/ICloudContainer';
 import {LocationJournal} from '../storage/LocationJournal';
+import {LocationResolver} from '../storage/LocationResolver';
 import {StorageLocations} from '../storage/StorageLocations';
 import {StorageRoot} from '../storage/StorageRoot';
 import {buildLocationBanner} from '../stores/location_messages';
@@ -13,10 +14,12 @@ export function createStorageServices(device, services) {
   const container = new ICloudContainer(device);
   const locations = new StorageLocations({fileSystem, container});
   const storageRoot = new StorageRoot({localDriver: locations.localDriver});
+  const journal = new LocationJournal({keyValueStorage: device.AsyncStorage});
   const locationStore = new LocationStore({
     storageRoot,
     locations,
-    journal: new LocationJournal({keyValueStorage: device.AsyncStorage}),
+    journal,
+    resolver: new LocationResolver({locations, journal}),
     settingsStore,
     messageStore,
   });

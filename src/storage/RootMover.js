@@ -17,6 +17,10 @@ const DOWNLOAD_BATCH_SIZE = 8;
 export class RootMover {
   /** How many files differed from one of the same name, and were both kept. */
   collisionCounts = {notes: 0, media: 0};
+  isCancelled = false;
+  cancellation = new Promise(resolve => {
+    this.resolveCancellation = resolve;
+  });
 
   constructor({
     source,
@@ -34,7 +38,10 @@ export class RootMover {
     this.onRename = onRename;
   }
 
-  /** Downloads the files to move, and those that they must be compared with. */
+  /**
+   * Downloads the files to move, and those that they must be compared with.
+   * Resolves to false if cancelDownloads is called first.
+   */
   async downloadFiles() {
     const {files} = await planMove(this.source, this.destination);
     const steps = files.filter(
@@ -45,8 +52,18 @@ export class RootMover {
     for (let index = 0; index < totalCount; index += DOWNLOAD_BATCH_SIZE) {
       this.onProgress({phase: 'download', doneCount: index, totalCount});
       const batch = steps.slice(index, index + DOWNLOAD_BATCH_SIZE);
-      await Promise.all(batch.map(step => this.downloadStepFiles(step)));
+      const downloads = batch.map(step => this.downloadStepFiles(step));
+      await Promise.race([Promise.all(downloads), this.cancellation]);
+      if (this.isCancelled) {
+        return false;
+      }
     }
+    return true;
+  }
+
+  cancelDownloads() {
+    this.isCancelled = true;
+    this.resolveCancellation();
   }
 
   async moveFiles() {

@@ -17,12 +17,21 @@ export class LocationStore {
   isICloudAvailable = false;
   /** {destination, phase, doneCount, totalCount} during a move, else null. */
   progress = null;
+  mover = null;
   queue = new KeyedQueue();
 
-  constructor({storageRoot, locations, journal, settingsStore, messageStore}) {
+  constructor({
+    storageRoot,
+    locations,
+    journal,
+    resolver,
+    settingsStore,
+    messageStore,
+  }) {
     this.storageRoot = storageRoot;
     this.locations = locations;
     this.journal = journal;
+    this.resolver = resolver;
     this.settingsStore = settingsStore;
     this.messageStore = messageStore;
     this.isICloudSupported = locations.isICloudSupported;
@@ -53,7 +62,9 @@ export class LocationStore {
   /** Opens the storage root. An unfinished move resumes in the background. */
   async start() {
     await this.journal.load();
-    const {driver, ...state} = await this.resolveLocation();
+    const {driver, ...state} = await this.resolver.resolveLocation(
+      this.chosenLocation,
+    );
     this.storageRoot.open(driver);
     this.setState({...state, location: driver.location});
     // Without the marker file, only an empty root is hidden from Files.
@@ -97,6 +108,11 @@ export class LocationStore {
     return this.enqueue(() => this.runResumedMove(this.chosenLocation));
   }
 
+  /** Ends a move that is still in its 'download' phase. */
+  cancelMove() {
+    this.mover?.cancelDownloads();
+  }
+
   async enqueue(task) {
     await this.storageRoot.ready;
     try {
@@ -113,57 +129,6 @@ export class LocationStore {
     return this.status === 'move-incomplete' && this.isICloudAvailable;
   }
 
-  /** Resolves to the {driver, status, isICloudAvailable} that should apply. */
-  async resolveLocation() {
-    const {localDriver} = this.locations;
-    const {moveDestination} = this.journal.entry;
-    const status = moveDestination ? 'move-incomplete' : 'normal';
-    if (this.chosenLocation === 'local') {
-      const isICloudAvailable = await this.locations.isICloudAvailable();
-      return {driver: localDriver, status, isICloudAvailable};
-    }
-    const driver = await this.locations.getDriver('icloud').catch(() => null);
-    if (!driver) {
-      await this.recordFallback();
-      return {
-        driver: localDriver,
-        status: 'fallback',
-        isICloudAvailable: false,
-      };
-    }
-    // Returning at once would hide those files, so the user decides first.
-    return !moveDestination && (await this.hasFallbackFiles())
-      ? {
-          driver: localDriver,
-          status: 'icloud-returned',
-          isICloudAvailable: true,
-        }
-      : {driver, status, isICloudAvailable: true};
-  }
-
-  async recordFallback() {
-    const {entry} = this.journal;
-    if (entry.fallbackStartedAt === null) {
-      await this.journal.writeOrKeep({...entry, fallbackStartedAt: Date.now()});
-    }
-  }
-
-  async hasFallbackFiles() {
-    const {fallbackStartedAt} = this.journal.entry;
-    if (fallbackStartedAt === null) {
-      return false;
-    }
-    // A root that cannot be listed may hold new files.
-    const hasFiles = await this.locations.listFiles('local').then(
-      files => files.some(file => file.modifiedAt >= fallbackStartedAt),
-      () => true,
-    );
-    if (!hasFiles) {
-      await this.journal.writeOrKeep({});
-    }
-    return hasFiles;
-  }
-
   async applyLocation() {
     if (
       this.status === 'fallback' &&
@@ -172,7 +137,9 @@ export class LocationStore {
       // Edits that are still pending count as written during the fallback.
       await this.storageRoot.savePendingEdits();
     }
-    const {driver, ...state} = await this.resolveLocation();
+    const {driver, ...state} = await this.resolver.resolveLocation(
+      this.chosenLocation,
+    );
     const hasChanged = driver.location !== this.storageRoot.location;
     this.setState({...state, location: driver.location});
     if (hasChanged) {
@@ -204,7 +171,10 @@ export class LocationStore {
         onProgress: setProgress,
         onRename: (...paths) => this.storageRoot.reportRename(...paths),
       });
-      await mover.downloadFiles();
+      this.mover = mover;
+      if (!(await mover.downloadFiles())) {
+        return;
+      }
       await this.journal.write({moveDestination: destination});
       const isStored = await this.settingsStore.update({
         storageLocation: destination,
@@ -221,7 +191,7 @@ export class LocationStore {
         describeFinishedMove(destination, mover.collisionCounts),
       );
     } finally {
-      this.setState({progress: null});
+      this.setState({progress: null, mover: null});
       await this.applyLocation();
     }
   }

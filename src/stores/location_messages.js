@@ -22,12 +22,12 @@ export function buildLocationBanner(locationStore) {
   switch (status) {
     case 'fallback':
       return {
-        text: 'iCloud isn’t available. What you write now is saved on this iPhone.',
+        text: 'iCloud isn’t available, so its notes aren’t shown. New work is saved on this iPhone.',
         isDismissible: true,
       };
     case 'icloud-returned':
       return {
-        text: 'iCloud is back. Move the files on this iPhone there?',
+        text: 'iCloud is back. Some of your files are only on this iPhone.',
         actions: [
           {
             label: 'Leave them here',

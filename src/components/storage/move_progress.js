@@ -2,10 +2,11 @@ import {StyleSheet, View} from 'react-native';
 import {LOCATION_NAMES} from '../../stores/location_messages';
 import {createStyleHook} from '../../theme/theme_context';
 import {AppText} from '../controls/app_text';
+import {Button} from '../controls/button';
 import {ProgressBar} from '../controls/progress_bar';
 
 /** The row of a Card that shows the location store's `progress`. */
-export function MoveProgress({progress}) {
+export function MoveProgress({progress, onCancel}) {
   const styles = useStyles();
   const {destination, phase, doneCount, totalCount} = progress;
   const label = {
@@ -29,6 +30,9 @@ export function MoveProgress({progress}) {
         label={label}
         fraction={totalCount > 0 ? doneCount / totalCount : 0}
       />
+      {phase === 'download' && (
+        <Button label="Cancel" style={styles.cancel} onPress={onCancel} />
+      )}
     </View>
   );
 }
@@ -44,4 +48,5 @@ const useStyles = createStyleHook(colors => ({
   },
   texts: {flexDirection: 'row', gap: 12},
   label: {flex: 1},
+  cancel: {alignSelf: 'flex-end', marginRight: -8, marginBottom: -12},
 }));

@@ -9,9 +9,18 @@ import {useServices} from '../services_context';
 import {MoveProgress} from './move_progress';
 import {useSwitchLocation} from './use_switch_location';
 
-function getFootnote({isICloudSupported, isICloudAvailable, location, status}) {
+function getFootnote({
+  isICloudSupported,
+  isICloudAvailable,
+  location,
+  status,
+  progress,
+}) {
   if (!isICloudSupported) {
     return 'Find your notes in the Files app, under Riffleaf.';
+  }
+  if (progress) {
+    return 'If the move is interrupted, no file is lost.';
   }
   if (status === 'fallback') {
     return 'Sign in to iCloud in the Settings app to see the notes you keep there.';
@@ -50,7 +59,12 @@ export const StorageLocationCard = observer(function StorageLocationCard() {
             onPress={() => switchLocation('icloud')}
           />
         )}
-        {isMoving && <MoveProgress progress={progress} />}
+        {isMoving && (
+          <MoveProgress
+            progress={progress}
+            onCancel={() => locationStore.cancelMove()}
+          />
+        )}
       </Card>
       <AppText variant="caption" color="textSecondary" style={styles.footnote}>
         {getFootnote(locationStore)}

@@ -82,3 +82,20 @@ it('shows progress, and disables both options, during a move', async () => {
   expect(screen.getByText('0 of 2')).toBeVisible();
   expect(screen.getAllByRole('radio', {disabled: true})).toHaveLength(2);
 });
+
+it('stays on iCloud when the user cancels during the download', async () => {
+  const {device, files} = await renderCard({
+    location: 'icloud',
+    iCloudFiles: {'a.md': 'a', 'b.md': 'b'},
+    evictedPaths: ['a.md'],
+  });
+  holdOperation(device.fs, 'download');
+  await pressOption('This iPhone');
+  await runUntilIdle(() => device.Alert.pressButton('Move files'));
+
+  await runUntilIdle(() => fireEvent.press(screen.getByText('Cancel')));
+
+  expect(getOption('iCloud')).toBeChecked();
+  expect(getOption('iCloud')).toBeEnabled();
+  expect(files.listPaths()).toEqual([]);
+});
