@@ -69,8 +69,8 @@ function getNoteNames(tuning) {
 }
 
 /** Lists the note names from the lowest string up, as in "E A D G B E". */
-export function formatTuning(tuning) {
-  return getNoteNames(tuning).reverse().join(' ');
+export function formatTuning(tuning, separator = ' ') {
+  return getNoteNames(tuning).reverse().join(separator);
 }
 
 /** The highest string is in lower case if another string has its name. */

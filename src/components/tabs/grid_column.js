@@ -8,21 +8,30 @@ import {getCellLabel} from './cell_label';
 import {FretText} from './fret_text';
 import {BarLine} from './tab_staff';
 
-// "10~" is three characters, each 0.6 em wide, inside 2 points of padding.
-const WIDEST_CELL_EMS = 1.8;
+const CHARACTER_WIDTH_EMS = 0.6;
 const FRET_PADDING = 2;
+
+/** Shrinks a long cell such as "10~" to fit a narrow column. */
+function getFontSize(fret, technique, columnWidth) {
+  const characterCount = String(fret ?? 0).length + (technique ? 1 : 0);
+  const fittingSize =
+    (columnWidth - 2 * FRET_PADDING) / (characterCount * CHARACTER_WIDTH_EMS);
+  return Math.min(TEXT_STYLES.fret.fontSize, Math.floor(fittingSize));
+}
 
 function CellContent({column, stringIndex, isSelected, isSounding, metrics}) {
   const styles = useStyles();
   const fret = column.frets[stringIndex];
-  const fontSize = Math.min(
-    TEXT_STYLES.fret.fontSize,
-    Math.floor((metrics.columnWidth - 2 * FRET_PADDING) / WIDEST_CELL_EMS),
-  );
+  // A technique pressed before any fret shows in the selection.
+  const technique =
+    isSelected && !column.frets.some(isFretted)
+      ? TECHNIQUES[column.technique]
+      : getCellTechnique(column, stringIndex);
+  const fontSize = getFontSize(fret, technique, metrics.columnWidth);
   const textProps = {
     fret,
+    technique,
     variant: 'fret',
-    technique: getCellTechnique(column, stringIndex),
     style: [styles.fret, {fontSize}],
   };
   if (!isSelected) {
@@ -35,16 +44,11 @@ function CellContent({column, stringIndex, isSelected, isSounding, metrics}) {
       )
     );
   }
-  // A technique pressed before any fret shows in the selection.
-  const technique = column.frets.some(isFretted)
-    ? textProps.technique
-    : TECHNIQUES[column.technique];
   const size = metrics.stringHeight - 2;
   return (
     <View style={[styles.selection, {minWidth: size, height: size}]}>
       <FretText
         {...textProps}
-        technique={technique}
         color="onAccent"
         techniqueColor="onAccent"
         background={null}

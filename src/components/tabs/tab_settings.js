@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {observer} from 'mobx-react';
 import {useRef, useState} from 'react';
-import {Pressable, ScrollView, View} from 'react-native';
+import {Pressable, ScrollView, useWindowDimensions, View} from 'react-native';
 import {MAX_CAPO, MAX_TEMPO_BPM, MIN_TEMPO_BPM} from '../../formats/tab';
 import {countDroppedFrets} from '../../formats/tab_retuning';
 import {getTuningName} from '../../formats/tunings';
@@ -19,6 +19,7 @@ import {useShowSheet} from '../sheets/sheet_host';
 import {TuningSheet} from './tuning_sheet';
 
 const TEMPO_DIGIT_COUNT = String(MAX_TEMPO_BPM).length;
+const TEMPO_DIGIT_WIDTH = 9;
 
 function formatCapo(capo) {
   return capo === 0 ? 'No capo' : `Capo ${capo}`;
@@ -87,9 +88,15 @@ function CapoPicker({editor, capo}) {
   );
 }
 
-function TempoField({hasError, ...inputProps}) {
+function TempoField({value, hasError, ...inputProps}) {
   const styles = useStyles();
   const inputRef = useRef(null);
+  // A text input does not size itself to its content.
+  const fontScale = Math.min(
+    useWindowDimensions().fontScale,
+    MAX_COMPACT_FONT_SCALE,
+  );
+  const width = Math.max(value.length, 2) * TEMPO_DIGIT_WIDTH * fontScale;
   return (
     <Pressable
       accessible={false}
@@ -103,8 +110,10 @@ function TempoField({hasError, ...inputProps}) {
           keyboardType="number-pad"
           returnKeyType="done"
           selectTextOnFocus
+          maxLength={TEMPO_DIGIT_COUNT + 1}
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          style={styles.tempo}
+          value={value}
+          style={[styles.tempo, {width}]}
           {...inputProps}
         />
         <AppText aria-hidden variant="secondary" isCompact>
@@ -183,6 +192,6 @@ const useStyles = createStyleHook(colors => ({
     backgroundColor: colors.fill,
   },
   invalid: {borderColor: colors.danger},
-  tempo: {width: 32, padding: 0, fontWeight: '600', textAlign: 'center'},
+  tempo: {padding: 0, fontWeight: '600', textAlign: 'center'},
   error: {paddingHorizontal: TEXT_MARGIN},
 }));

@@ -63,7 +63,7 @@ const useStyles = createStyleHook(colors => ({
   },
   barLine: {
     position: 'absolute',
-    width: 1.5,
+    width: 1,
     pointerEvents: 'none',
     backgroundColor: colors.textSecondary,
   },

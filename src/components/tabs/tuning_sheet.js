@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {ScrollView} from 'react-native-actions-sheet';
 import {
   findTuningPreset,
@@ -9,6 +10,9 @@ import {Button} from '../controls/button';
 import {ListRow} from '../layout/list_row';
 import {SheetHeader} from '../sheets/sheet_header';
 import {CustomTuningForm} from './custom_tuning_form';
+
+// An en space: the font's own space is too narrow to separate the names.
+const NOTE_SEPARATOR = '\u2002';
 
 /** Picks a preset or a custom tuning, and passes it to `onClose`. */
 export function TuningSheet({tuning, onClose}) {
@@ -29,12 +33,12 @@ export function TuningSheet({tuning, onClose}) {
       <SheetHeader title="Tuning">
         <Button label="Cancel" variant="quiet" onPress={() => onClose()} />
       </SheetHeader>
-      <ScrollView>
+      <ScrollView contentContainerStyle={styles.list}>
         {TUNING_PRESETS.map((preset, index) => (
           <ListRow
             key={preset.name}
             title={preset.name}
-            subtitle={formatTuning(preset.tuning)}
+            subtitle={formatTuning(preset.tuning, NOTE_SEPARATOR)}
             isChecked={preset === currentPreset}
             isFirst={index === 0}
             onPress={() => onClose(preset.tuning)}
@@ -43,7 +47,9 @@ export function TuningSheet({tuning, onClose}) {
         <ListRow
           title="Custom"
           subtitle={
-            currentPreset ? 'Set each string’s pitch' : formatTuning(tuning)
+            currentPreset
+              ? 'Set each string’s pitch'
+              : formatTuning(tuning, NOTE_SEPARATOR)
           }
           isChecked={currentPreset ? undefined : true}
           onPress={() => setIsCustomizing(true)}
@@ -52,3 +58,5 @@ export function TuningSheet({tuning, onClose}) {
     </>
   );
 }
+
+const styles = StyleSheet.create({list: {paddingLeft: 4, paddingRight: 8}});
