@@ -13,10 +13,10 @@ import {OpenDocuments} from '../stores/notes/OpenDocuments';
 import {RootRefresher} from '../stores/notes/RootRefresher';
 
 export function createNoteServices(device, services) {
-  const {storageRoot, messageStore, lifecycle} = services;
+  const {storageRoot, locationStore, messageStore, lifecycle} = services;
 
   // Each class takes its collaborators from those constructed before it.
-  const parts = {storageRoot, messageStore};
+  const parts = {storageRoot, locationStore, messageStore};
   parts.noteFiles = new NoteFiles(parts);
   parts.mediaFiles = new MediaFiles(parts);
   parts.mediaIndex = new MediaIndex(parts);
@@ -33,6 +33,9 @@ export function createNoteServices(device, services) {
   lifecycle.onLeaveForeground(() => parts.openDocuments.saveAll());
   lifecycle.onForeground(() => noteStore.rescan());
   storageRoot.onBeforeChange(() => parts.openDocuments.saveAll());
+  storageRoot.onRename((oldPath, newPath) =>
+    parts.noteIndex.followRename(oldPath, newPath),
+  );
   storageRoot.onChange(() => noteStore.rescan());
 
   return {noteStore, mediaStore, directoryStore: new DirectoryStore(parts)};

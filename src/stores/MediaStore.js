@@ -18,7 +18,15 @@ export class MediaStore {
   beforeDeleteEmitter = new Emitter();
   deleteEmitter = new Emitter();
 
-  constructor({noteFiles, mediaFiles, noteIndex, mediaIndex, openDocuments}) {
+  constructor({
+    noteFiles,
+    mediaFiles,
+    noteIndex,
+    mediaIndex,
+    openDocuments,
+    locationStore,
+  }) {
+    this.locationStore = locationStore;
     this.noteFiles = noteFiles;
     this.mediaFiles = mediaFiles;
     this.noteIndex = noteIndex;
@@ -32,9 +40,14 @@ export class MediaStore {
 
   /** The media that no note references, or null while any note is unread. */
   get orphanTokens() {
-    return this.noteIndex.isEveryNoteRead
+    return this.noteIndex.isEveryNoteRead && !this.isMoveUnfinished
       ? excludeUsedTokens(this.tokensUnusedOnDisk, this.openDocuments.all)
       : null;
+  }
+
+  /** Media moves first, so the notes that use it may still be in the other root. */
+  get isMoveUnfinished() {
+    return ['move-incomplete', 'resuming'].includes(this.locationStore.status);
   }
 
   // A separate computed, so that typing does not walk every note.
@@ -108,6 +121,12 @@ export class MediaStore {
       .catch(() => {});
     await this.noteIndex.waitUntilComplete();
 
+    if (this.isMoveUnfinished) {
+      throw new AppError(
+        'media references are unknown during a move between roots',
+        'Your files haven’t finished moving, so no recording or tab was deleted.',
+      );
+    }
     const {status, listing, indexer} = this.noteIndex;
     // A file over the size limit never becomes readable, so it cannot block.
     const hasUncheckedNotes =

@@ -1,13 +1,10 @@
-import {ICLOUD_PATH} from '../../dev/fakes/icloud_container';
 import {
   formatTokenMarker,
   getAudioPath,
   getTabPath,
 } from '../../src/formats/tokens';
 import {STANDARD_TUNING} from '../../src/formats/tunings';
-import {MemoryVolume} from '../fakes/memory_volume';
 import {createTestApp} from './create_test_app';
-import {TestFiles} from './test_files';
 
 export const NOTE_ID = '0b0e7a52-3c1d-4f6e-9a55-1f2d3c4b5a69';
 
@@ -55,27 +52,6 @@ export async function createAppWithOpenNote(body = 'line one', files = {}) {
   return {...app, noteDocument: await openNoteAt(app, 'ferry.md')};
 }
 
-/** Starts an iOS app on iCloud. `files` are iCloud's, and `localFiles` the rest. */
-export async function createICloudApp(initialFiles) {
-  const volume = new MemoryVolume();
-  const files = new TestFiles(volume, ICLOUD_PATH);
-  for (const [path, content] of Object.entries(initialFiles)) {
-    files.write(path, content);
-  }
-  const app = await createTestApp({
-    platform: 'ios',
-    volume,
-    isICloudAvailable: true,
-    settings: {storageLocation: 'icloud'},
-  });
-  return {
-    ...app,
-    files,
-    localFiles: app.files,
-    container: app.device.ICloudContainer,
-  };
-}
-
 /** Returns an array that collects the first argument of each later `operation`. */
 export function recordPaths(device, operation) {
   const paths = [];
@@ -94,16 +70,4 @@ export function failOperation(device, operation, pathSuffix = '') {
       throw new Error(`injected failure of ${name} at path ${path}`);
     }
   };
-}
-
-/** Holds the next `operation`. Resolves, once it is held, to its release function. */
-export function holdOperation(device, operation) {
-  return new Promise(onHeld => {
-    device.fs.intercept = name => {
-      if (name === operation) {
-        device.fs.intercept = null;
-        return new Promise(release => onHeld(release));
-      }
-    };
-  });
 }

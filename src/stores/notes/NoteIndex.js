@@ -213,6 +213,14 @@ export class NoteIndex {
     note.updateEntry({path});
   }
 
+  /** Keeps an open note on its file when a move between roots changes its path. */
+  followRename(oldPath, newPath) {
+    const note = [...this.retainedNotes].find(({path}) => path === oldPath);
+    if (note) {
+      this.recordMove(note, newPath);
+    }
+  }
+
   recordDirectoryMove(sourcePath, destinationPath) {
     for (const note of new Set([...this.notes, ...this.retainedNotes])) {
       if (note.path.startsWith(`${sourcePath}/`)) {

@@ -1,10 +1,12 @@
+import {createICloudApp} from '../../support/icloud_app';
 import {
-  createICloudApp,
   failOperation,
   findNote,
   formatNoteFile,
   NOTE_ID,
   openNoteAt,
+  RECORDING,
+  RECORDING_MARKER,
   RECORDING_PATH,
   recordPaths,
 } from '../../support/note_helpers';
@@ -17,16 +19,13 @@ describe.each([
 ])('an undownloaded note that is %s', (description, isDataless) => {
   async function launch() {
     const app = await createICloudApp({
-      'ferry.md': FERRY_TEXT,
-      [RECORDING_PATH]: 'audio',
+      iCloudFiles: {
+        'ferry.md': FERRY_TEXT,
+        [RECORDING_PATH]: 'audio',
+      },
     });
-    await app.container.evict('ferry.md', {isDataless});
-    const restarted = await app.restart();
-    return {
-      ...restarted,
-      files: app.files,
-      container: restarted.device.ICloudContainer,
-    };
+    await app.iCloud.evict('ferry.md', {isDataless});
+    return app.restart();
   }
 
   it('is listed, and not downloaded by a scan', async () => {
@@ -51,7 +50,7 @@ describe.each([
 
   it('stays listed when it cannot be opened offline', async () => {
     const app = await launch();
-    app.container.setOffline(true);
+    app.iCloud.setOffline(true);
 
     await expect(openNoteAt(app, 'ferry.md')).rejects.toHaveProperty(
       'userMessage',
@@ -76,54 +75,95 @@ describe.each([
 
     await app.noteStore.moveNote(findNote(app, 'ferry.md'), 'Songs');
 
-    expect(app.files.readText('Songs/ferry.md')).toBe(FERRY_TEXT);
+    expect(app.iCloudFiles.readText('Songs/ferry.md')).toBe(FERRY_TEXT);
   });
 });
 
 it('saves an edit as a copy when iCloud has evicted the open file', async () => {
-  const app = await createICloudApp({'ferry.md': FERRY_TEXT});
+  const app = await createICloudApp({iCloudFiles: {'ferry.md': FERRY_TEXT}});
   const noteDocument = await openNoteAt(app, 'ferry.md');
-  await app.container.evict('ferry.md');
-  app.container.setOffline(true);
+  await app.iCloud.evict('ferry.md');
+  app.iCloud.setOffline(true);
 
   noteDocument.setBody('inside');
   await noteDocument.close();
 
-  expect(app.files.readText('ferry-conflict.md')).toMatch(/inside$/);
-  expect(app.files.readText('.ferry.md.icloud')).toBe(FERRY_TEXT);
+  expect(app.iCloudFiles.readText('ferry-conflict.md')).toMatch(/inside$/);
+  expect(app.iCloudFiles.readText('.ferry.md.icloud')).toBe(FERRY_TEXT);
 });
 
 it('saves an edit locally when iCloud is gone', async () => {
-  const app = await createICloudApp({'Songs/ferry.md': FERRY_TEXT});
+  const app = await createICloudApp({
+    iCloudFiles: {'Songs/ferry.md': FERRY_TEXT},
+  });
   const noteDocument = await openNoteAt(app, 'Songs/ferry.md');
-  app.container.setAvailable(false);
+  app.iCloud.setAvailable(false);
 
   noteDocument.setBody('inside');
   await jest.advanceTimersByTimeAsync(1000);
 
-  expect(app.localFiles.readText('Songs/ferry.md')).toBe(
+  expect(app.files.readText('Songs/ferry.md')).toBe(
     formatNoteFile('Ferry', 'inside'),
   );
   expect(app.noteStore.notes).toEqual([noteDocument.note]);
 });
 
 it('does not overwrite a local note of the same name when iCloud is gone', async () => {
-  const app = await createICloudApp({'ferry.md': FERRY_TEXT});
-  app.localFiles.write('ferry.md', 'local');
+  const app = await createICloudApp({iCloudFiles: {'ferry.md': FERRY_TEXT}});
+  app.files.write('ferry.md', 'local');
   const noteDocument = await openNoteAt(app, 'ferry.md');
-  app.container.setAvailable(false);
+  app.iCloud.setAvailable(false);
 
   noteDocument.setBody('inside');
   await jest.advanceTimersByTimeAsync(1000);
 
-  expect(app.localFiles.readText('ferry.md')).toBe('local');
-  expect(app.localFiles.readText('ferry-conflict.md')).toMatch(/inside$/);
+  expect(app.files.readText('ferry.md')).toBe('local');
+  expect(app.files.readText('ferry-conflict.md')).toMatch(/inside$/);
+});
+
+it('keeps an open note on its own file when a move between roots numbers it', async () => {
+  const app = await createICloudApp({
+    location: 'local',
+    files: {'ferry.md': FERRY_TEXT},
+    iCloudFiles: {'ferry.md': 'other'},
+  });
+  const noteDocument = await openNoteAt(app, 'ferry.md');
+
+  await app.locationStore.switchLocation('icloud', {shouldMoveFiles: true});
+
+  expect(noteDocument.body).toBe('line one');
+  expect(noteDocument.note.path).not.toBe('ferry.md');
+});
+
+describe('media that has moved to iCloud before its note', () => {
+  async function interruptMove() {
+    const app = await createICloudApp({
+      location: 'local',
+      files: {'ferry.md': RECORDING_MARKER, [RECORDING_PATH]: 'audio'},
+    });
+    failOperation(app.device, 'moveFile', 'ferry.md');
+    await app.locationStore.switchLocation('icloud', {shouldMoveFiles: true});
+    return app;
+  }
+
+  it('is not listed as unused', async () => {
+    expect((await interruptMove()).mediaStore.orphanTokens).toBeNull();
+  });
+
+  it('cannot be deleted', async () => {
+    const {mediaStore, iCloudFiles} = await interruptMove();
+
+    await expect(mediaStore.deleteMedia(RECORDING)).rejects.toMatchObject({
+      userMessage: expect.stringContaining('haven’t finished moving'),
+    });
+    expect(iCloudFiles.listPaths()).toEqual([RECORDING_PATH]);
+  });
 });
 
 describe('a conflict version', () => {
   async function createConflictVersion(text) {
-    const app = await createICloudApp({'ferry.md': FERRY_TEXT});
-    app.container.addConflictVersion('ferry.md', text);
+    const app = await createICloudApp({iCloudFiles: {'ferry.md': FERRY_TEXT}});
+    app.iCloud.addConflictVersion('ferry.md', text);
     return app;
   }
 
@@ -135,7 +175,10 @@ describe('a conflict version', () => {
     await app.noteStore.rescan();
     await app.noteStore.rescan();
 
-    expect(app.files.listPaths()).toEqual(['ferry-conflict.md', 'ferry.md']);
+    expect(app.iCloudFiles.listPaths()).toEqual([
+      'ferry-conflict.md',
+      'ferry.md',
+    ]);
     expect(findNote(app, 'ferry-conflict.md')).toMatchObject({
       id: expect.not.stringMatching(NOTE_ID),
       title: 'Ferry (conflict)',
@@ -144,19 +187,19 @@ describe('a conflict version', () => {
   });
 
   it('is dropped when it equals the file', async () => {
-    const {noteStore, files, storageRoot} =
+    const {noteStore, iCloudFiles, storageRoot} =
       await createConflictVersion(FERRY_TEXT);
 
     await noteStore.rescan();
 
-    expect(files.listPaths()).toEqual(['ferry.md']);
+    expect(iCloudFiles.listPaths()).toEqual(['ferry.md']);
     expect(await storageRoot.exportConflictVersions('ferry.md')).toEqual([]);
   });
 
   it.each(['writeFile', 'resolveConflictVersion'])(
     'is copied exactly once after %s has failed',
     async operation => {
-      const {noteStore, files, device} =
+      const {noteStore, iCloudFiles, device} =
         await createConflictVersion(OTHER_TEXT);
       failOperation(device, operation);
       await noteStore.rescan();
@@ -164,7 +207,10 @@ describe('a conflict version', () => {
       device.fs.intercept = null;
       await noteStore.rescan();
 
-      expect(files.listPaths()).toEqual(['ferry-conflict.md', 'ferry.md']);
+      expect(iCloudFiles.listPaths()).toEqual([
+        'ferry-conflict.md',
+        'ferry.md',
+      ]);
     },
   );
 });

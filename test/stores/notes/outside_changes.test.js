@@ -1,10 +1,10 @@
 import {createTestApp} from '../../support/create_test_app';
+import {holdOperation} from '../../support/icloud_app';
 import {
   createAppWithOpenNote,
   failOperation,
   findNote,
   formatNoteFile,
-  holdOperation,
   NOTE_ID,
   openNoteAt,
   TAB,
@@ -160,7 +160,7 @@ describe('a note that changed on both sides', () => {
     noteDocument.attachEditor({
       flushEdits: async () => noteDocument.setBody(editorText),
     });
-    const held = holdOperation(device, 'writeFile');
+    const held = holdOperation(device.fs, 'writeFile');
     const save = noteDocument.save();
     const release = await held;
 
@@ -175,7 +175,7 @@ describe('a note that changed on both sides', () => {
     const {noteDocument, files, device, noteStore} =
       await createAppWithOpenNote();
     files.write('ferry.md', OUTSIDE_TEXT);
-    const held = holdOperation(device, 'stat');
+    const held = holdOperation(device.fs, 'stat');
     const rescan = noteStore.rescan();
     const release = await held;
 

@@ -1,11 +1,11 @@
 import {MAX_NOTE_BYTES} from '../../../src/formats/note_content';
 import {failWrites} from '../../fakes/fs';
 import {createTestApp} from '../../support/create_test_app';
+import {holdOperation} from '../../support/icloud_app';
 import {
   createAppWithOpenNote,
   findNote,
   formatNoteFile,
-  holdOperation,
   openNoteAt,
   RECORDING,
   RECORDING_MARKER,
@@ -84,7 +84,7 @@ describe('saving', () => {
 
   it('saves an edit that is made during a write', async () => {
     const {noteDocument, device, files} = await createAppWithOpenNote();
-    const held = holdOperation(device, 'writeFile');
+    const held = holdOperation(device.fs, 'writeFile');
     noteDocument.setBody('first');
     noteDocument.save();
     const release = await held;

@@ -1,10 +1,10 @@
 import {autorun} from 'mobx';
 import {createTestApp} from '../../support/create_test_app';
+import {holdOperation} from '../../support/icloud_app';
 import {
   failOperation,
   findNote,
   formatNoteFile,
-  holdOperation,
   openNoteAt,
   RECORDING,
   RECORDING_MARKER,
@@ -192,7 +192,7 @@ describe('indexing', () => {
   it('does not replace a saved body with an older read', async () => {
     const app = await launchWithManyNotes();
     const note = findNote(app, '69.md');
-    const held = holdOperation(app.device, 'readFile');
+    const held = holdOperation(app.device.fs, 'readFile');
     jest.advanceTimersByTime(0);
     const release = await held;
     const noteDocument = await app.noteStore.openNote(note);

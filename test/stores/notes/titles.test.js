@@ -1,11 +1,11 @@
 import {failWrites} from '../../fakes/fs';
 import {createTestApp} from '../../support/create_test_app';
+import {holdOperation} from '../../support/icloud_app';
 import {
   createAppWithOpenNote,
   failOperation,
   findNote,
   formatNoteFile,
-  holdOperation,
   NOTE_ID,
   openNoteAt,
 } from '../../support/note_helpers';
@@ -106,7 +106,7 @@ describe('retitling', () => {
 
   it('keeps what is typed into the title during a rename', async () => {
     const {noteDocument, device} = await createAppWithOpenNote();
-    const held = holdOperation(device, 'writeFile');
+    const held = holdOperation(device.fs, 'writeFile');
     const rename = retitle(noteDocument, 'Night');
     const release = await held;
 
