@@ -6,6 +6,9 @@ import {Buffer} from 'buffer';
 
 global.console = {log: print, warn: print, error: print};
 global.queueMicrotask = callback => Promise.resolve().then(callback);
+// This VM's clearTimeout throws on null.
+const {clearTimeout: clearTimer} = global;
+global.clearTimeout = id => typeof id === 'number' && clearTimer(id);
 global.atob = text => Buffer.from(text, 'base64').toString('latin1');
 global.TextEncoder = class {
   encode(text) {
