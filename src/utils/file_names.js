@@ -1,4 +1,6 @@
-const MAX_STEM_BYTES = 180;
+import {truncateToBytes} from './utf8';
+
+const MAX_STEM_BYTES = 200;
 // Windows forbids these characters, and its device names as a whole stem.
 const FORBIDDEN_CHARACTERS = /[\p{Cc}\p{Cs}\ufffd/\\:*?"<>|]/gu;
 const DEVICE_NAME_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)$/i;
@@ -14,14 +16,8 @@ export function removeExtension(fileName) {
 
 /** Turns `text` into a readable file name stem that every desktop system accepts. */
 export function toPortableStem(text) {
-  const characters = Array.from(
-    text.replace(FORBIDDEN_CHARACTERS, '-').replace(/^[\s.]+/, ''),
-  ).slice(0, MAX_STEM_BYTES);
-  const encoder = new TextEncoder();
-  while (encoder.encode(characters.join('')).length > MAX_STEM_BYTES) {
-    characters.pop();
-  }
-  const stem = characters.join('').replace(/[\s.]+$/, '') || 'Untitled';
+  const allowedText = text.replace(FORBIDDEN_CHARACTERS, '-').replace(/^[\s.]+/, '');
+  const stem = truncateToBytes(allowedText, MAX_STEM_BYTES).replace(/[\s.]+$/, '') || 'Untitled';
   return DEVICE_NAME_PATTERN.test(stem) ? `${stem}_` : stem;
 }
 

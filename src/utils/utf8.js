@@ -10,3 +10,8 @@ export function truncateToBytes(text, maxBytes) {
   }
   return characters.join('');
 }
+
+/** Returns whether `text`, decoded from `byteCount` bytes, was UTF-8 text. */
+export function isUtf8Text(text, byteCount) {
+  return !text.includes('\0') && getByteLength(text) === byteCount;
+}

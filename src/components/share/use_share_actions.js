@@ -61,7 +61,7 @@ export function useShareActions() {
 
   async function sharePdf(content) {
     try {
-      await shareOutput('Making the PDF', () => exporter.exportPdf(content));
+      await shareOutput('Making the PDF', task => exporter.exportPdf(content, task));
     } catch (error) {
       if (!error.missingCharacters) {
         throw error;

@@ -103,7 +103,7 @@ export class Typesetter {
     return this.metricsCache.get(key);
   }
 
-  // The fonts differ in coverage: only the serif has ♯ and ♭.
+  // The fonts differ in coverage, so another one may have the character.
   findMetrics(character, preferredFont) {
     const codePoint = character.codePointAt(0);
     const font = [preferredFont, ...Object.keys(FONT_FILE_NAMES)].find(name =>

@@ -2,7 +2,7 @@ import {formatAsciiTab} from '../tab_ascii';
 import {CONTENT_WIDTH, STYLES} from './page_style';
 import {createSpacer} from './pagination';
 
-const STAFF_GAP = 10;
+const STAFF_GAP = 16;
 const STRING_STYLE = {
   type: 'path',
   x: 0,

@@ -1,0 +1,57 @@
+// A media item is {token, name, problem}, with `label` and `durationMs` for a
+// recording and `tab` for a tab. `problem` is null, or why it cannot be read.
+import {formatDuration} from '../utils/duration';
+import {createLine} from './markdown/line';
+import {formatLine} from './markdown/line_formatter';
+import {formatAsciiTab} from './tab_ascii';
+import {formatTokenMarker, TOKEN_MARKER_PATTERN} from './tokens';
+
+/** Escapes `text` where Markdown would read it as markup. */
+function formatLiteralLine(type, text) {
+  const run = {text, isBold: false, isItalic: false, url: null};
+  return formatLine(createLine(type, [run]));
+}
+
+function formatFence(text) {
+  const backtickRuns = text.match(/`{3,}/g) ?? [];
+  const length = Math.max(3, ...backtickRuns.map(run => run.length + 1));
+  const fence = '`'.repeat(length);
+  return `${fence}\n${text}${fence}`;
+}
+
+export function findMediaItem(mediaItems, token) {
+  const marker = formatTokenMarker(token);
+  return mediaItems.find(item => formatTokenMarker(item.token) === marker);
+}
+
+/** Returns the one line that stands for a recording or an unreadable tab. */
+export function describeMediaItem({token, label, name, durationMs, problem}) {
+  const subject = token.type === 'audio' && label ? `Recording: ${label}` : name;
+  return `${subject.replace(/\s+/g, ' ')} (${problem ?? formatDuration(durationMs)})`;
+}
+
+function formatMediaItem(item) {
+  return item.tab
+    ? formatFence(formatAsciiTab(item.tab))
+    : formatLiteralLine('paragraph', describeMediaItem(item));
+}
+
+/** Returns a note as Markdown that reads well without the app. */
+export function formatSharedText({title, body, mediaItems}) {
+  const text = body.replace(/\r\n?/g, '\n');
+  const expandedText = text.replace(
+    TOKEN_MARKER_PATTERN,
+    (marker, type, id, start) => {
+      const end = start + marker.length;
+      const isAtLineStart = start === 0 || text[start - 1] === '\n';
+      const isAtLineEnd = end === text.length || text[end] === '\n';
+      return [
+        isAtLineStart ? '' : '\n',
+        formatMediaItem(findMediaItem(mediaItems, {type, id})),
+        isAtLineEnd ? '' : '\n',
+      ].join('');
+    },
+  );
+  const titleLine = formatLiteralLine('heading1', title);
+  return `${`${titleLine}\n\n${expandedText}`.trimEnd()}\n`;
+}

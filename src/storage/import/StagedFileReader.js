@@ -1,0 +1,62 @@
+import {readM4aHeader} from '../../formats/m4a';
+import {assertNoteSize} from '../../formats/note_content';
+import {parseTabJson} from '../../formats/tab_json';
+import {getReadableStem} from '../../formats/zip/note_archive';
+import {AppError} from '../../utils/errors';
+import {isUtf8Text} from '../../utils/utf8';
+
+const SIGNATURE_BYTES = 512;
+
+// By the first bytes of the file, read as Latin-1. A UTF-16 file has NULs, but
+// counts as text so that its message names the encoding.
+const SIGNATURES = [
+  ['zip', /^PK[^ -~\s]/],
+  ['audio', /^[^]{4}ftyp/],
+  ['text', /^(\xff\xfe|\xfe\xff)/],
+  ['unsupported', /^(%PDF-|\{\\rtf)|\0/],
+];
+
+/** Identifies and checks files in the cache. Bad content throws an AppError. */
+export class StagedFileReader {
+  constructor({fileSystem}) {
+    this.fileSystem = fileSystem;
+  }
+
+  /** Resolves to 'zip', 'audio', 'text' or 'unsupported'. A picked file has no name. */
+  async detectFormat(path) {
+    const {isDirectory, size} = await this.fileSystem.getStat(path);
+    if (isDirectory) {
+      return 'unsupported';
+    }
+    const length = Math.min(size, SIGNATURE_BYTES);
+    const bytes = await this.fileSystem.readBytes(path, 0, length);
+    const head = String.fromCharCode(...bytes);
+    return SIGNATURES.find(([, pattern]) => pattern.test(head))?.[0] ?? 'text';
+  }
+
+  async readText(path) {
+    const {size} = await this.fileSystem.getStat(path);
+    assertNoteSize(size);
+    const text = await this.fileSystem.readText(path);
+    if (!isUtf8Text(text, size)) {
+      throw new AppError(
+        `file at path ${path} is not UTF-8 text`,
+        'This file isn’t saved as UTF-8.',
+      );
+    }
+    return text;
+  }
+
+  /** Resolves to the imported media of a playable M4A file. */
+  async readRecording(path, fileName) {
+    const header = await readM4aHeader(await this.fileSystem.openFile(path));
+    const name = getReadableStem(fileName ?? '');
+    return {type: 'audio', id: null, path, name, header};
+  }
+
+  /** Resolves to the imported media of a valid tab file. */
+  async readTab(path) {
+    const {name} = parseTabJson(await this.readText(path));
+    return {type: 'tab', id: null, path, name};
+  }
+}

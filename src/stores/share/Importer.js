@@ -1,0 +1,134 @@
+import {joinNoteText, parseNoteText} from '../../formats/front_matter';
+import {insertTokenMarker} from '../../formats/token_markers';
+import {formatTokenMarker, TOKEN_MARKER_PATTERN} from '../../formats/tokens';
+import {MediaTransaction} from '../../storage/import/MediaTransaction';
+import {AppError} from '../../utils/errors';
+
+/** Repoints the markers in `text`, and appends those of `extraTokens`. */
+function updateMarkers(text, newMarkers, extraTokens) {
+  const {header, body} = parseNoteText(text);
+  const repointedBody = body.replace(
+    TOKEN_MARKER_PATTERN,
+    marker => newMarkers.get(marker) ?? marker,
+  );
+  const newBody = appendMarkers(repointedBody, extraTokens);
+  return newBody === body ? text : joinNoteText({header, body: newBody});
+}
+
+function appendMarkers(body, tokens) {
+  return tokens.reduce((text, token) => insertTokenMarker(text, token), body);
+}
+
+/**
+ * Imports a source of IncomingFiles, completely or not at all, and never replaces
+ * a file. `task` is a ProgressTask.
+ */
+export class Importer {
+  constructor(collaborators) {
+    this.fileSystem = collaborators.fileSystem;
+    this.storageRoot = collaborators.storageRoot;
+    this.noteStore = collaborators.noteStore;
+    this.incomingFiles = collaborators.incomingFiles;
+    this.importReader = collaborators.importReader;
+    this.stagedFileReader = collaborators.stagedFileReader;
+  }
+
+  /** Resolves to {notes, skippedFiles}. One of our own notes is only looked up. */
+  async importFile(source, task) {
+    await this.noteStore.rescan();
+    const ownNote = this.noteStore.notes.find(({path}) =>
+      this.incomingFiles.isSameFile(
+        source,
+        this.storageRoot.getAbsolutePath(path),
+      ),
+    );
+    if (ownNote) {
+      return {notes: [ownNote], skippedFiles: []};
+    }
+    return this.incomingFiles.withStagedCopy(source, async stagedFile => {
+      const content = await this.importReader.readImport(stagedFile, task);
+      const notes = await this.runTransaction(task, (transaction, created) =>
+        this.addContent(content, transaction, created),
+      );
+      return {notes, skippedFiles: content.skippedFiles};
+    });
+  }
+
+  /** Adds an M4A file to `note`, at the caret if the note is in the editor. */
+  insertRecording(source, note, task) {
+    return this.incomingFiles.withStagedCopy(source, async stagedFile => {
+      const {path, fileName} = stagedFile;
+      if ((await this.stagedFileReader.detectFormat(path)) !== 'audio') {
+        throw new AppError(
+          `file at path ${path} is not an M4A file`,
+          'Choose an M4A recording, such as a Voice Memo.',
+        );
+      }
+      const media = await this.stagedFileReader.readRecording(path, fileName);
+      await this.runTransaction(task, async transaction => {
+        const token = await transaction.addMedia(media);
+        await transaction.writeIds(() => note.id);
+        // After a failed save the marker stays in memory and is retried.
+        await this.noteStore.addToken(note, token);
+      });
+    });
+  }
+
+  // Media comes first, so a process that ends halfway leaves no broken chip.
+  async addContent({notes, media, title}, transaction, createdNotes) {
+    const newMarkers = new Map();
+    const extraTokens = [];
+    for (const item of media) {
+      const token = await transaction.addMedia(item);
+      if (item.isReferenced) {
+        newMarkers.set(formatTokenMarker(item), formatTokenMarker(token));
+      } else {
+        extraTokens.push(token);
+      }
+    }
+
+    if (notes.length === 0) {
+      const body = appendMarkers('', extraTokens);
+      createdNotes.push(await this.noteStore.createNote({title, body}));
+    }
+    for (const [index, {fileName, text}] of notes.entries()) {
+      const tokens = index === 0 ? extraTokens : [];
+      createdNotes.push(
+        await this.noteStore.importNoteFile({
+          fileName,
+          text: updateMarkers(text, newMarkers, tokens),
+        }),
+      );
+    }
+    await transaction.writeIds(
+      token =>
+        createdNotes.find(({body}) => body.includes(formatTokenMarker(token)))
+          ?.id ?? null,
+    );
+  }
+
+  /**
+   * Awaits addFiles(transaction, createdNotes) and resolves to the notes that it
+   * pushed. If it fails, those notes and the transaction's media are removed.
+   */
+  async runTransaction(task, addFiles) {
+    task.disableCancel();
+    const transaction = new MediaTransaction(this);
+    const createdNotes = [];
+    try {
+      await this.storageRoot.runExclusive('import', () =>
+        addFiles(transaction, createdNotes),
+      );
+      return createdNotes;
+    } catch (error) {
+      for (const note of createdNotes) {
+        await this.noteStore.deleteNote(note);
+      }
+      await transaction.rollBack();
+      throw error;
+    } finally {
+      // This also reloads the chips whose file was missing until now.
+      await this.noteStore.rescan();
+    }
+  }
+}
