@@ -83,10 +83,10 @@ export class IncomingFiles {
   }
 
   /**
-   * Copies `source` into a new directory of the cache, awaits useCopy({path,
+   * Copies `source` into a new directory of the cache, awaits readCopy({path,
    * fileName, directoryPath}), and removes the directory.
    */
-  async withStagedCopy({location, fileName, isTemporary}, useCopy) {
+  async withStagedCopy({location, fileName, isTemporary}, readCopy) {
     const directoryPath = joinPath(this.stagingDirectory, createId());
     const path = joinPath(directoryPath, 'source');
     await this.fileSystem.makeDirectory(directoryPath);
@@ -94,7 +94,7 @@ export class IncomingFiles {
       await (isTemporary
         ? this.fileSystem.move(location, path)
         : this.fileSystem.copy(location, path));
-      return await useCopy({path, fileName, directoryPath});
+      return await readCopy({path, fileName, directoryPath});
     } finally {
       // The next launch removes what remains.
       await this.fileSystem.remove(directoryPath).catch(() => {});

@@ -26,7 +26,8 @@ export function findMediaItem(mediaItems, token) {
 
 /** Returns the one line that stands for a recording or an unreadable tab. */
 export function describeMediaItem({token, label, name, durationMs, problem}) {
-  const subject = token.type === 'audio' && label ? `Recording: ${label}` : name;
+  const subject =
+    token.type === 'audio' && label ? `Recording: ${label}` : name;
   return `${subject.replace(/\s+/g, ' ')} (${problem ?? formatDuration(durationMs)})`;
 }
 

@@ -16,8 +16,12 @@ export function removeExtension(fileName) {
 
 /** Turns `text` into a readable file name stem that every desktop system accepts. */
 export function toPortableStem(text) {
-  const allowedText = text.replace(FORBIDDEN_CHARACTERS, '-').replace(/^[\s.]+/, '');
-  const stem = truncateToBytes(allowedText, MAX_STEM_BYTES).replace(/[\s.]+$/, '') || 'Untitled';
+  const allowedText = text
+    .replace(FORBIDDEN_CHARACTERS, '-')
+    .replace(/^[\s.]+/, '');
+  const stem =
+    truncateToBytes(allowedText, MAX_STEM_BYTES).replace(/[\s.]+$/, '') ||
+    'Untitled';
   return DEVICE_NAME_PATTERN.test(stem) ? `${stem}_` : stem;
 }
 

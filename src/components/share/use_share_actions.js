@@ -61,7 +61,9 @@ export function useShareActions() {
 
   async function sharePdf(content) {
     try {
-      await shareOutput('Making the PDF', task => exporter.exportPdf(content, task));
+      await shareOutput('Making the PDF', task =>
+        exporter.exportPdf(content, task),
+      );
     } catch (error) {
       if (!error.missingCharacters) {
         throw error;

@@ -1,6 +1,10 @@
 // The layout of a shared note inside its zip.
 import CRC32 from 'crc-32';
-import {getExtension, removeExtension, toPortableStem} from '../../utils/file_names';
+import {
+  getExtension,
+  removeExtension,
+  toPortableStem,
+} from '../../utils/file_names';
 import {getBaseName} from '../../utils/paths';
 import {MEDIA_DIRECTORY, UUID_SOURCE} from '../tokens';
 
@@ -64,17 +68,18 @@ export function getTextChecksum(text) {
   return CRC32.str(text.replace(/^\uFEFF|\r/g, '')) >>> 0;
 }
 
-/** The manifest lets an import tell whether someone has edited `sharedText`. */
-export function formatManifest(sharedText) {
-  const textChecksum = getTextChecksum(sharedText);
-  return `${JSON.stringify({version: MANIFEST_VERSION, textChecksum})}\n`;
+/** The manifest lets an import tell whether someone has edited the readable text. */
+export function formatManifest({textFileName, text}) {
+  const textChecksum = getTextChecksum(text);
+  const manifest = {version: MANIFEST_VERSION, textFileName, textChecksum};
+  return `${JSON.stringify(manifest)}\n`;
 }
 
-/** Returns the manifest's text checksum, or null if it is unreadable. */
-export function parseManifestChecksum(text) {
+/** Returns {textFileName, textChecksum}, without either if `text` is damaged. */
+export function parseManifest(text) {
   try {
-    return JSON.parse(text).textChecksum;
+    return {...JSON.parse(text)};
   } catch {
-    return null;
+    return {};
   }
 }

@@ -2,7 +2,7 @@ import {assertNoteSize, parseNoteContent} from '../../formats/note_content';
 import {
   getEntryKind,
   getTextChecksum,
-  parseManifestChecksum,
+  parseManifest,
   parseMediaId,
 } from '../../formats/zip/note_archive';
 import {sumSizes} from '../../formats/zip/zip_format';
@@ -14,6 +14,17 @@ const IGNORED_KINDS = ['system', 'unsupported'];
 
 function filterByKind(files, ...kinds) {
   return files.filter(({kind}) => kinds.includes(kind));
+}
+
+function isUneditedText(manifests, text) {
+  const checksum = getTextChecksum(text);
+  return manifests.some(({textChecksum}) => textChecksum === checksum);
+}
+
+// Without the suffix, an edited readable copy would have its note's title.
+function getTextNoteName(manifests, fileName) {
+  const isCopy = manifests.some(({textFileName}) => textFileName === fileName);
+  return `${removeExtension(fileName)}${isCopy ? ' (edited)' : ''}.md`;
 }
 
 /** Unpacks a zip in the cache, and sorts its files into notes and media. */
@@ -75,7 +86,9 @@ export class ArchiveReader {
         'There isn’t enough free space on this phone to unpack this zip.',
       );
     }
-    filterByKind(files, 'note').forEach(({entry}) => assertNoteSize(entry.size));
+    filterByKind(files, 'note').forEach(({entry}) =>
+      assertNoteSize(entry.size),
+    );
     let completedBytes = 0;
     for (const {entry, path} of files) {
       await this.zipReader.extractEntry(zipPath, entry, path, byteCount => {
@@ -102,15 +115,15 @@ export class ArchiveReader {
   async readEditedTexts(files, readOrSkip) {
     const readText = file =>
       readOrSkip(file, this.stagedFileReader.readText(file.path));
-    const checksums = [];
+    const manifests = [];
     for (const file of filterByKind(files, 'manifest')) {
-      checksums.push(parseManifestChecksum(await readText(file)));
+      manifests.push(parseManifest(await readText(file)));
     }
     const notes = [];
     for (const file of filterByKind(files, 'text')) {
       const text = await readText(file);
-      if (text !== null && !checksums.includes(getTextChecksum(text))) {
-        notes.push({fileName: `${removeExtension(file.fileName)}.md`, text});
+      if (text !== null && !isUneditedText(manifests, text)) {
+        notes.push({fileName: getTextNoteName(manifests, file.fileName), text});
       }
     }
     return notes;

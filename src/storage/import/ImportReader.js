@@ -82,7 +82,10 @@ export class ImportReader {
   async readTextContent({path, fileName}) {
     const text = await this.stagedFileReader.readText(path);
     if (text === '') {
-      throw new AppError(`file at path ${path} is empty`, 'This file is empty.');
+      throw new AppError(
+        `file at path ${path} is empty`,
+        'This file is empty.',
+      );
     }
     return isTabFile(fileName, text)
       ? {media: [await this.stagedFileReader.readTab(path)]}

@@ -17,7 +17,12 @@ import {parseMediaFileName} from '../MediaFiles';
 
 function replaceRecordingIds(text, {id, noteId}) {
   const fileName = getAudioPath(id);
-  return serializeRecordingJson({...parseRecordingJson(text), id, noteId, fileName});
+  return serializeRecordingJson({
+    ...parseRecordingJson(text),
+    id,
+    noteId,
+    fileName,
+  });
 }
 
 function formatNewMetadata({name, header}, id) {

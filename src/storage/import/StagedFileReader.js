@@ -1,9 +1,9 @@
-import {readM4aHeader} from '../../formats/m4a';
 import {assertNoteSize} from '../../formats/note_content';
 import {parseTabJson} from '../../formats/tab_json';
 import {getReadableStem} from '../../formats/zip/note_archive';
 import {AppError} from '../../utils/errors';
 import {isUtf8Text} from '../../utils/utf8';
+import {readAudioHeader} from '../RecordingFiles';
 
 const SIGNATURE_BYTES = 512;
 
@@ -49,7 +49,7 @@ export class StagedFileReader {
 
   /** Resolves to the imported media of a playable M4A file. */
   async readRecording(path, fileName) {
-    const header = await readM4aHeader(await this.fileSystem.openFile(path));
+    const header = await readAudioHeader(this.fileSystem, path);
     const name = getReadableStem(fileName ?? '');
     return {type: 'audio', id: null, path, name, header};
   }

@@ -1,6 +1,6 @@
 import {getTabDisplayName} from '../../formats/tab';
 import {findDistinctTokens} from '../../formats/token_markers';
-import {getMediaPath} from '../../formats/tokens';
+import {getAudioMetadataPath, getMediaPath} from '../../formats/tokens';
 
 // By file status, for a file that could not be read after a download attempt.
 const PROBLEMS = {
@@ -47,9 +47,16 @@ export class ExportReader {
   }
 
   async readRecording(id) {
+    // The store does not wait for the label, which is optional here too.
+    await this.storageRoot.download(getAudioMetadataPath(id)).catch(() => {});
     const {status, label, displayLabel, durationMs} =
       await this.recordingStore.loadRecording(id);
-    return {isReadable: status === 'ready', name: displayLabel, label, durationMs};
+    return {
+      isReadable: status === 'ready',
+      name: displayLabel,
+      label,
+      durationMs,
+    };
   }
 
   async readTab(id) {

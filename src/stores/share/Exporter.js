@@ -107,13 +107,15 @@ export class Exporter {
   async exportZip(content, task) {
     const {note, title, mediaItems} = content;
     const text = formatSharedText(content);
+    const textFileName = toPortableFileName(`${title}.txt`);
+    const manifest = formatManifest({textFileName, text});
     const sources = [
       {
         name: toPortableFileName(note.fileName),
         bytes: await this.readNoteBytes(content),
       },
-      {name: toPortableFileName(`${title}.txt`), bytes: encodeText(text)},
-      {name: MANIFEST_ENTRY_NAME, bytes: encodeText(formatManifest(text))},
+      {name: textFileName, bytes: encodeText(text)},
+      {name: MANIFEST_ENTRY_NAME, bytes: encodeText(manifest)},
     ];
     for (const item of mediaItems.filter(each => each.isAvailable)) {
       sources.push(...(await task.waitFor(this.listMediaSources(item))));

@@ -1,0 +1,76 @@
+// A song with a recording and a tab, and the steps that share and import it.
+import {Buffer} from 'buffer';
+import {serializeRecordingJson} from '../../src/formats/recording_json';
+import {createEmptyBar, createEmptyTab} from '../../src/formats/tab';
+import {serializeTabJson} from '../../src/formats/tab_json';
+import {STANDARD_TUNING} from '../../src/formats/tunings';
+import {ProgressTask} from '../../src/stores/models/ProgressTask';
+import {buildM4a} from '../fakes/audio/m4a_file';
+
+export const NOTE_ID = '0b0e7a52-3c1d-4f6e-9a55-1f2d3c4b5a69';
+export const RECORDING_ID = '7c9e6679-7425-40de-944b-e07fc1f90ae7';
+export const TAB_ID = '3f2504e0-4f89-41d3-9a0c-0305e82c3301';
+
+export const NOTE_PATH = 'café-song.md';
+export const AUDIO_PATH = `media/${RECORDING_ID}.m4a`;
+export const METADATA_PATH = `media/${RECORDING_ID}.audio.json`;
+export const TAB_PATH = `media/${TAB_ID}.tab.json`;
+
+export function formatNoteFile(body, title = 'Café song') {
+  return `---\nid: ${NOTE_ID}\ntitle: ${title}\n---\n${body}`;
+}
+
+/** Returns a tab with fret 3 on the lowest string at the start of each bar. */
+export function createTab(barCount = 1) {
+  const columns = Array.from({length: barCount}, () => {
+    const bar = createEmptyBar(STANDARD_TUNING.length);
+    bar[0].frets[5] = 3;
+    return bar;
+  }).flat();
+  return {...createEmptyTab(STANDARD_TUNING), name: 'Intro riff', columns};
+}
+
+export const SONG_FILES = {
+  [NOTE_PATH]: formatNoteFile(
+    `Frost along the gate\n{{audio:${RECORDING_ID}}}\n{{tab:${TAB_ID}}}\n- [ ] find a rhyme\n`,
+  ),
+  [AUDIO_PATH]: buildM4a({durationMs: 18000}),
+  [METADATA_PATH]: serializeRecordingJson({
+    id: RECORDING_ID,
+    noteId: NOTE_ID,
+    label: 'Verse melody',
+  }),
+  [TAB_PATH]: serializeTabJson({id: TAB_ID, noteId: NOTE_ID, ...createTab()}),
+};
+
+/** Returns the content of every file under the root, in base64 by path. */
+export function readAllFiles({files}) {
+  return Object.fromEntries(
+    files
+      .listPaths()
+      .map(path => [
+        path,
+        Buffer.from(files.readBytes(path)).toString('base64'),
+      ]),
+  );
+}
+
+export function readFirstNote({exportReader, noteStore}) {
+  return exportReader.readNote(noteStore.notes[0]);
+}
+
+/** Resolves to the bytes of the zip of the app's first note. */
+export async function exportZip(app, task = new ProgressTask()) {
+  const {path} = await app.exporter.exportZip(await readFirstNote(app), task);
+  return app.volume.readFile(path);
+}
+
+export function pickContent({device, incomingFiles}, content) {
+  device.filePicker.content = content;
+  return incomingFiles.pickFile();
+}
+
+/** Imports `content` as a picked file, which has no name. */
+export async function importContent(app, content, task = new ProgressTask()) {
+  return app.importer.importFile(await pickContent(app, content), task);
+}
