@@ -1,4 +1,9 @@
-import {createLoopBuffer, sliceBuffer, toFrameCount} from './loop_buffer';
+import {
+  createLoopBuffer,
+  sliceBuffer,
+  toFrameCount,
+  trimEncoderDelay,
+} from './loop_buffer';
 import {wrapPosition} from './loop_region';
 
 const PROGRESS_INTERVAL_MS = 50;
@@ -17,12 +22,17 @@ export class BufferLoopPlayer {
   startTime = null;
   progressTimer = null;
 
-  constructor({context, decodedBuffer, durationMs, listener}) {
+  constructor({context, decodedBuffer, header, listener}) {
     this.context = context;
-    this.decodedBuffer = decodedBuffer;
+    this.decodedBuffer = header.hasUndeclaredDelay
+      ? trimEncoderDelay(context, decodedBuffer, header.sampleRate)
+      : decodedBuffer;
     this.listener = listener;
     // Frames past the declared duration are the encoder's padding.
-    this.durationMs = Math.min(durationMs, decodedBuffer.duration * 1000);
+    this.durationMs = Math.min(
+      header.durationMs,
+      this.decodedBuffer.duration * 1000,
+    );
   }
 
   getPositionMs(time = this.context.currentTime) {

@@ -29,8 +29,8 @@ export class LoopPlayerFactory {
   }
 
   /** Resolves to null if the recording is too long or cannot be decoded. */
-  async createGaplessPlayer({absolutePath, durationMs, listener}) {
-    if (durationMs > MAX_DECODED_DURATION_MS) {
+  async createGaplessPlayer({absolutePath, header, listener}) {
+    if (header.durationMs > MAX_DECODED_DURATION_MS) {
       return null;
     }
     const decodedBuffer = await this.audioEngine
@@ -39,7 +39,7 @@ export class LoopPlayerFactory {
     const context = this.audioEngine.getContext();
     return (
       decodedBuffer &&
-      new BufferLoopPlayer({context, decodedBuffer, durationMs, listener})
+      new BufferLoopPlayer({context, decodedBuffer, header, listener})
     );
   }
 }

@@ -1,5 +1,10 @@
 export const CROSSFADE_MS = 5;
 
+// An AAC encoder starts with one block that holds no signal, or with about two.
+const SHORT_DELAY_FRAME_COUNT = 1024;
+const LONG_DELAY_FRAME_COUNT = 2112;
+const MAX_SILENCE_RATIO = 0.05;
+
 export function toFrameCount(durationMs, sampleRate) {
   return Math.round((durationMs * sampleRate) / 1000);
 }
@@ -22,6 +27,25 @@ export function sliceBuffer(context, buffer, startFrame, endFrame) {
       .set(buffer.getChannelData(channel).subarray(startFrame, endFrame));
   }
   return slice;
+}
+
+/** Returns `buffer`, decoded from AAC at `fileSampleRate`, without its leading silence. */
+export function trimEncoderDelay(context, buffer, fileSampleRate) {
+  const [shortDelay, longDelay] = [
+    SHORT_DELAY_FRAME_COUNT,
+    LONG_DELAY_FRAME_COUNT,
+  ].map(frameCount =>
+    Math.round((frameCount * buffer.sampleRate) / fileSampleRate),
+  );
+  const getPeak = (start, end) =>
+    Math.max(0, ...buffer.getChannelData(0).subarray(start, end).map(Math.abs));
+  const isSecondBlockSilent =
+    getPeak(shortDelay, (shortDelay + longDelay) / 2) <
+    MAX_SILENCE_RATIO * getPeak(longDelay, 2 * longDelay);
+  const delay = isSecondBlockSilent ? longDelay : shortDelay;
+  return delay < buffer.length
+    ? sliceBuffer(context, buffer, delay, buffer.length)
+    : buffer;
 }
 
 /**

@@ -50,6 +50,10 @@ function parseTimeHeader(box) {
     : {timescale: view.getUint32(12), duration: view.getUint32(16)};
 }
 
+function toMs(duration, {timescale}) {
+  return (duration * 1000) / timescale;
+}
+
 /** Returns the frame count without encoder padding from Apple's tag, or 0. */
 function parseGaplessFrameCount(movie) {
   // 'meta' has a version and flags before its children.
@@ -97,7 +101,7 @@ function parseFragmentDuration(fragment, trackDefaults) {
   );
 }
 
-function parseDurationSeconds({movie, fragments}, media) {
+function parseDurationMs({movie, fragments}, media) {
   const mediaHeader = parseTimeHeader(findBox(media, 'mdhd'));
   if (fragments.length > 0) {
     const trackDefaults = findBox(movie, 'mvex/trex');
@@ -105,14 +109,14 @@ function parseDurationSeconds({movie, fragments}, media) {
       (sum, fragment) => sum + parseFragmentDuration(fragment, trackDefaults),
       0,
     );
-    return duration / mediaHeader.timescale;
+    return toMs(duration, mediaHeader);
   }
   // 'mdhd' includes the encoder's padding. 'mvhd' does not, unless the file
   // declares its padding in the gapless tag.
   const movieHeader = parseTimeHeader(findBox(movie, 'mvhd'));
   return Math.min(
-    movieHeader.duration / movieHeader.timescale,
-    (parseGaplessFrameCount(movie) || Infinity) / mediaHeader.timescale,
+    toMs(movieHeader.duration, movieHeader),
+    toMs(parseGaplessFrameCount(movie) || Infinity, mediaHeader),
   );
 }
 
@@ -120,16 +124,22 @@ function parseMetadata(boxes) {
   const media = findBoxes(boxes.movie, 'trak/mdia').find(
     box => readAscii(findBox(box, 'hdlr').subarray(8, 12)) === 'soun',
   );
-  const sampleDescription = toDataView(findBox(media, 'minf/stbl/stsd'));
+  const sampleDescription = findBox(media, 'minf/stbl/stsd');
+  const isAac = readAscii(sampleDescription.subarray(12, 16)) === 'mp4a';
+  const isDelayDeclared =
+    findBoxes(boxes.movie, 'trak/edts/elst').length > 0 ||
+    parseGaplessFrameCount(boxes.movie) > 0;
   return {
-    durationMs: parseDurationSeconds(boxes, media) * 1000,
-    sampleRate: sampleDescription.getUint16(40),
+    durationMs: parseDurationMs(boxes, media),
+    sampleRate: toDataView(sampleDescription).getUint16(40),
+    hasUndeclaredDelay: isAac && !isDelayDeclared,
   };
 }
 
 /**
- * Resolves to {durationMs, sampleRate} without reading the audio data.
- * `durationMs` is exact to the frame, so it can be fractional.
+ * Resolves to {durationMs, sampleRate, hasUndeclaredDelay} without reading the
+ * audio data. `durationMs` is exact to the frame, so it can be fractional. With
+ * `hasUndeclaredDelay`, a decoder returns the encoder's leading silence too.
  *
  * @param file {size, readBytes(position, length)}
  */

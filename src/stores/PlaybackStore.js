@@ -167,7 +167,7 @@ export class PlaybackStore {
       queue: this.queue,
       file: {
         absolutePath: this.recordingFiles.getAbsolutePath(recording.id),
-        durationMs: recording.durationMs,
+        header: recording.header,
       },
       listener: {
         onProgress: ifCurrent(positionMs => this.setPosition(positionMs)),

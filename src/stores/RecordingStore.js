@@ -114,7 +114,7 @@ export class RecordingStore {
         if (status === 'available') {
           await this.readFiles(recording);
         } else {
-          recording.update({status, errorMessage: null});
+          recording.update({status, header: null, errorMessage: null});
         }
       } catch (error) {
         recording.update({
@@ -168,7 +168,7 @@ export class RecordingStore {
       changes,
       defaults: {
         durationMs: Math.round(recording.durationMs),
-        sampleRate: recording.header.sampleRate,
+        sampleRate: recording.header?.sampleRate,
         peaks: recording.peaks,
       },
     });

@@ -8,7 +8,7 @@ export class Recording {
   /** 'ready', or a status of UnavailableChip. */
   status = 'loading';
   errorMessage = null;
-  /** {durationMs, sampleRate} of the audio file, and its `version`. */
+  /** The result of readM4aHeader, with the audio file's `version`. */
   header = null;
   metadata = null;
   /** Loop markers that are in effect and not yet in `metadata`. */
