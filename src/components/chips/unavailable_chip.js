@@ -3,6 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileX from 'lucide-react-native/icons/file-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {observer} from 'mobx-react';
 import {ActivityIndicator, View} from 'react-native';
 import {TOUCH_TARGET} from '../../theme/metrics';
 import {createStyleHook, useColors} from '../../theme/theme_context';
@@ -11,6 +12,7 @@ import {Button} from '../controls/button';
 import {Icon} from '../controls/icon';
 import {MenuButton} from '../controls/menu_button';
 import {Card} from '../layout/card';
+import {useServices} from '../services_context';
 
 const TYPE_NAMES = {audio: 'Recording', tab: 'Tab'};
 
@@ -18,6 +20,11 @@ const STATUS_CONTENT = {
   loading: {title: 'Loading…'},
   downloading: {title: 'Downloading from iCloud…'},
   missing: {title: 'Missing file', icon: FileX},
+  elsewhere: {
+    title: 'Not available right now',
+    icon: CloudOff,
+    caption: 'It may still be in iCloud.',
+  },
   damaged: {
     title: 'Can’t open this file',
     icon: TriangleAlert,
@@ -35,7 +42,7 @@ const STATUS_CONTENT = {
  * The chip of a token whose file cannot be shown. `status` is a key of
  * STATUS_CONTENT, and `message` names the cause.
  */
-export function UnavailableChip({
+export const UnavailableChip = observer(function UnavailableChip({
   type,
   status,
   message,
@@ -45,7 +52,11 @@ export function UnavailableChip({
 }) {
   const styles = useStyles();
   const colors = useColors();
-  const {title, icon, retryLabel} = STATUS_CONTENT[status];
+  const {locationStore} = useServices();
+  // While iCloud is lost or files are moving, the file may be in the other root.
+  const isElsewhere = status === 'missing' && locationStore.status !== 'normal';
+  const {title, caption, icon, retryLabel} =
+    STATUS_CONTENT[isElsewhere ? 'elsewhere' : status];
   return (
     <Card style={[styles.chip, isSelected && styles.selected]}>
       <View style={styles.disc}>
@@ -60,7 +71,7 @@ export function UnavailableChip({
           {title}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {message ?? TYPE_NAMES[type]}
+          {caption ?? message ?? TYPE_NAMES[type]}
         </AppText>
       </View>
       {retryLabel && onRetry && <Button label={retryLabel} onPress={onRetry} />}
@@ -74,7 +85,7 @@ export function UnavailableChip({
       )}
     </Card>
   );
-}
+});
 
 const useStyles = createStyleHook(colors => ({
   chip: {

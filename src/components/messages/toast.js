@@ -9,9 +9,9 @@ import {useServices} from '../services_context';
 
 const BASE_DURATION_MS = 2500;
 const DURATION_PER_CHARACTER_MS = 50;
-const HEADER_HEIGHT = 56;
+const TOP_MARGIN = 6;
 
-/** The current toast. It is near the top, where no keyboard or sheet covers it. */
+/** The current toast. It is over the header, clear of banners, sheets and the keyboard. */
 export const Toast = observer(function Toast() {
   const {messageStore} = useServices();
   const {toast} = messageStore;
@@ -32,7 +32,7 @@ export const Toast = observer(function Toast() {
 
   return (
     toast && (
-      <View style={[styles.container, {top: insets.top + HEADER_HEIGHT}]}>
+      <View style={[styles.container, {top: insets.top + TOP_MARGIN}]}>
         <View style={styles.toast}>
           <AppText variant="secondary" color="background" isStrong>
             {toast.text}
