@@ -9,12 +9,12 @@ import {SheetHeader} from '../sheets/sheet_header';
 
 function getRows({token, name, durationMs, problem}) {
   if (token.type === 'audio') {
-    const subtitle = problem ?? `Recording, ${formatDuration(durationMs)}`;
+    const subtitle = `Recording, ${problem ?? formatDuration(durationMs)}`;
     return [{format: 'file', icon: AudioLines, title: name, subtitle}];
   }
   const textRow = {format: 'text', icon: Guitar, title: name};
   return problem
-    ? [{...textRow, subtitle: problem}]
+    ? [{...textRow, subtitle: `Tab, ${problem}`}]
     : [
         {...textRow, subtitle: 'Tab as text'},
         {format: 'file', icon: FileMusic, title: name, subtitle: 'Tab file'},
@@ -35,9 +35,7 @@ export function MediaPickerSheet({mediaItems, onClose}) {
               key={`${itemIndex}.${format}`}
               {...row}
               isFirst={itemIndex === 0 && rowIndex === 0}
-              isDisabled={
-                !item.isAvailable || (item.problem && format === 'text')
-              }
+              isDisabled={format === 'text' ? !item.tab : !item.isAvailable}
               onPress={() => onClose({token: item.token, format})}
             />
           )),

@@ -1,6 +1,7 @@
 // Parses the directory of a ZIP `file`, which is {size, readBytes(position, length)}.
 import Buffer from 'react-zlib-js/buffer';
 import {AppError} from '../../utils/errors';
+import {decodeEntryName} from './entry_names';
 import {
   assertEntryCount,
   assertUnpackedSize,
@@ -102,11 +103,6 @@ function applyZip64Field(entry, extraFields) {
   }
 }
 
-// PowerShell separates with backslashes, and macOS decomposes accents.
-function decodeName(bytes) {
-  return bytes.toString('utf8').replace(/\\/g, '/').normalize('NFC');
-}
-
 function parseEntries(directory, entryCount) {
   const entries = [];
   let position = 0;
@@ -119,7 +115,7 @@ function parseEntries(directory, entryCount) {
     const nameEnd = CENTRAL_HEADER.size + header.readUInt16LE(28);
     const extraEnd = nameEnd + header.readUInt16LE(30);
     const entry = {
-      name: decodeName(header.slice(CENTRAL_HEADER.size, nameEnd)),
+      hostSystem: header.readUInt8(5),
       flags: header.readUInt16LE(8),
       method: header.readUInt16LE(10),
       crc32: header.readInt32LE(16),
@@ -127,6 +123,10 @@ function parseEntries(directory, entryCount) {
       size: header.readUInt32LE(24),
       offset: header.readUInt32LE(42),
     };
+    entry.name = decodeEntryName(
+      header.slice(CENTRAL_HEADER.size, nameEnd),
+      entry,
+    );
     applyZip64Field(entry, header.slice(nameEnd, extraEnd));
     entries.push(entry);
     position += extraEnd + header.readUInt16LE(32);
@@ -168,7 +168,10 @@ async function findDataOffset(file, entry) {
   );
   const nameOffset = entry.offset + LOCAL_HEADER.size;
   const nameLength = header.readUInt16LE(26);
-  const localName = decodeName(await readRange(file, nameOffset, nameLength));
+  const localName = decodeEntryName(
+    await readRange(file, nameOffset, nameLength),
+    entry,
+  );
   assertValid(
     localName === entry.name,
     `entry ${entry.name} has local name ${localName}`,

@@ -5,6 +5,8 @@ export const LOCAL_HEADER = {signature: 0x04034b50, size: 30};
 export const CENTRAL_HEADER = {signature: 0x02014b50, size: 46};
 export const END_RECORD = {signature: 0x06054b50, size: 22};
 
+export const FLAG_UTF8_NAME = 0x0800;
+
 export const METHOD_STORED = 0;
 export const METHOD_DEFLATED = 8;
 

@@ -1,13 +1,17 @@
 // Encodes ZIP headers. An entry is {name, method, crc32, size, compressedSize,
 // offset, modifiedAt}, where offset is the position of its local header.
 import Buffer from 'react-zlib-js/buffer';
-import {CENTRAL_HEADER, END_RECORD, LOCAL_HEADER} from './zip_format';
+import {
+  CENTRAL_HEADER,
+  END_RECORD,
+  FLAG_UTF8_NAME,
+  LOCAL_HEADER,
+} from './zip_format';
 
 const VERSION_NEEDED = 20;
 // With a Unix origin, `unzip` leaves the UTF-8 names as they are.
 const VERSION_MADE_BY_UNIX = 0x0314;
 const REGULAR_FILE_ATTRIBUTES = 0o100644 * 0x10000;
-const FLAG_UTF8_NAME = 0x0800;
 
 function encodeDosDateTime(timestamp) {
   const date = new Date(timestamp);

@@ -79,6 +79,17 @@ describe('into an empty root', () => {
     expect(app.skippedFiles).toEqual([]);
   });
 
+  it('reads a name in the code page of Windows', async () => {
+    const zip = zipWithPython({'caf_.md': 'a'})
+      .toString('latin1')
+      .replace(/caf_/g, 'caf\x82')
+      .replace('PK\x01\x02\x14\x03', 'PK\x01\x02\x14\x00');
+
+    const {files} = await importZip(Buffer.from(zip, 'latin1'));
+
+    expect(files.listPaths()).toEqual(['café.md']);
+  });
+
   it('inflates a recording that spans several chunks', async () => {
     const samples = Array.from({length: 200000}, (_, index) =>
       Math.sin(index ** 2),
