@@ -1,32 +1,35 @@
-import {observable} from 'mobx';
+import {createAtom} from 'mobx';
 import {getFileStem} from '../../formats/note_names';
 import {getBaseName, getParentPath} from '../../utils/paths';
 
-const BOX_OPTIONS = {deep: false};
 const EMPTY_LIST = [];
 
 let noteCount = 0;
 
 /**
  * One Markdown file in the index. A launch creates thousands of these, so the
- * state is two boxes rather than one observable per property.
+ * state is two immutable objects, each behind one MobX atom.
  */
 export class Note {
   /** `entry` is {path, size, modifiedAt, createdAt, isDownloaded}. */
   constructor(entry) {
     noteCount += 1;
     this.key = `note-${noteCount}`;
-    this.entryBox = observable.box(entry, BOX_OPTIONS);
-    this.contentBox = observable.box(null, BOX_OPTIONS);
+    this.currentEntry = entry;
+    this.entryAtom = createAtom('Note.entry');
+    this.currentContent = null;
+    this.contentAtom = createAtom('Note.content');
   }
 
   get entry() {
-    return this.entryBox.get();
+    this.entryAtom.reportObserved();
+    return this.currentEntry;
   }
 
   /** The result of parseNoteContent, or null until the file has been read. */
   get content() {
-    return this.contentBox.get();
+    this.contentAtom.reportObserved();
+    return this.currentContent;
   }
 
   get path() {
@@ -88,10 +91,12 @@ export class Note {
   }
 
   updateEntry(changes) {
-    this.entryBox.set({...this.entry, ...changes});
+    this.currentEntry = {...this.currentEntry, ...changes};
+    this.entryAtom.reportChanged();
   }
 
   setContent(content) {
-    this.contentBox.set(content);
+    this.currentContent = content;
+    this.contentAtom.reportChanged();
   }
 }

@@ -49,7 +49,8 @@ export class NoteIndex {
       notes: observableRef,
       listing: observableRef,
       isEveryNoteRead: computed,
-      applyListing: action,
+      reconcileEntries: action,
+      publishScan: action,
       recordRead: action,
       recordWrite: action,
       recordMove: action,
@@ -96,20 +97,18 @@ export class NoteIndex {
     try {
       listing = await scanRoot(this.storageRoot);
     } catch (error) {
-      this.setStatus('error');
+      runInAction(() => {
+        this.status = 'error';
+      });
       throw error;
     }
     await this.followMovedNotes(listing.notes);
-    this.applyListing(listing);
-    await this.indexer.start();
-    this.setStatus('ready');
+    const notes = this.reconcileEntries(listing.notes);
+    // Reading first keeps the top rows from showing file names as titles.
+    await this.indexer.readBatch();
+    this.publishScan(listing, notes);
+    this.indexer.readRemainingBatches();
     this.waitUntilComplete().then(() => this.mediaIndex.readPendingNames());
-  }
-
-  setStatus(status) {
-    runInAction(() => {
-      this.status = status;
-    });
   }
 
   /** Repoints each open note whose file is gone, if one new path has its id. */
@@ -151,11 +150,12 @@ export class NoteIndex {
     return new Map(notes.map(note => [note.path, note]));
   }
 
-  applyListing(listing) {
+  /** Returns the notes of `entries`, newest first, and queues the stale ones. */
+  reconcileEntries(entries) {
     const knownNotes = this.getNotesByPath();
     const staleNotes = [];
-    listing.notes.sort((first, second) => second.modifiedAt - first.modifiedAt);
-    const notes = listing.notes.map(entry => {
+    entries.sort((first, second) => second.modifiedAt - first.modifiedAt);
+    const notes = entries.map(entry => {
       const knownNote = knownNotes.get(entry.path);
       const note = knownNote ?? new Note(entry);
       const hasChanged = knownNote && hasFileChanged(note.entry, entry);
@@ -168,7 +168,11 @@ export class NoteIndex {
       }
       return note;
     });
+    this.indexer.setPendingNotes(staleNotes);
+    return notes;
+  }
 
+  publishScan(listing, notes) {
     const isOrderUnchanged =
       notes.length === this.notes.length &&
       notes.every((note, index) => note === this.notes[index]);
@@ -177,7 +181,7 @@ export class NoteIndex {
     }
     this.listing = listing;
     this.mediaIndex.applyEntries(listing.mediaFiles);
-    this.indexer.setPendingNotes(staleNotes);
+    this.status = 'ready';
   }
 
   /** Records the result of NoteFiles.read. The next scan updates the times. */

@@ -41,12 +41,6 @@ export class NoteIndexer {
     this.failedNotes.delete(note);
   }
 
-  /** Resolves after one batch. The remaining batches run in the background. */
-  async start() {
-    await this.readBatch();
-    this.readRemainingBatches();
-  }
-
   async readRemainingBatches() {
     if (this.isRunning) {
       return;
