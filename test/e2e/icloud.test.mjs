@@ -60,3 +60,40 @@ test('offers to move a note that was written while iCloud was unavailable', asyn
     assert.deepEqual(iCloud.listPaths(), ['ferry.md', 'harbour.md']),
   );
 });
+
+test('opens an undownloaded note once the phone is online again', async t => {
+  const {page, iCloud, pressControl} = await openAppOnICloud(t, {'a.md': 'a'});
+  iCloud.write('.ferry.md.icloud', 'Salt on the window');
+  await pressControl('Return to the foreground');
+  await pressControl('iCloud offline');
+  await openScreen(page, 'Notes');
+  await getNoteRow(page, 'ferry').click();
+  await page.getByText('Check your connection').waitFor();
+
+  await pressControl('iCloud offline');
+  await pressButton(page, 'Try again');
+
+  await waitUntil(async () =>
+    assert.match(
+      await page.getByLabel('Note text').innerText(),
+      /Salt on the window/,
+    ),
+  );
+});
+
+test('saves the open note locally when iCloud is lost', async t => {
+  const {page, documents, pressControl} = await openAppOnICloud(t, {
+    'ferry.md': 'line one',
+  });
+  await openScreen(page, 'Notes');
+  await getNoteRow(page, 'ferry').click();
+  await page.getByLabel('Note text').locator('[contenteditable]').click();
+  await page.keyboard.press('End');
+
+  await pressControl('iCloud available');
+  await page.keyboard.type(' and two');
+
+  await waitUntil(() =>
+    assert.equal(documents.readText('ferry.md'), 'line one and two'),
+  );
+});
