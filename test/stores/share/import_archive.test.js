@@ -102,6 +102,14 @@ describe('into an empty root', () => {
     expect(bytes.equals(audio)).toBe(true);
   });
 
+  it('inflates a chunk whose output fills many buffers', async () => {
+    const text = 'la la la la la la la la la la la la\n'.repeat(12000);
+
+    const {files} = await importZip(zipWithPython({'la.md': text}));
+
+    expect(files.readText('la.md') === text).toBe(true);
+  });
+
   it('keeps a damaged tab that the note references', async () => {
     const {files} = await importEditedZip({[TAB_PATH]: '{'});
 

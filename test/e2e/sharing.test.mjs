@@ -1,0 +1,104 @@
+import assert from 'node:assert/strict';
+import {readFileSync} from 'node:fs';
+import path from 'node:path';
+import {test} from 'node:test';
+import {openApp, waitUntil} from './support/harness.mjs';
+
+const RECORDING_ID = '7c9e6679-7425-40de-944b-e07fc1f90ae7';
+const AUDIO_FIXTURE_PATH = path.join(
+  import.meta.dirname,
+  '../fixtures/audio/tone_aac.m4a',
+);
+const SONG_FILES = {
+  'ferry.md': `---\ntitle: Ferry\n---\nSalt on the window\n{{audio:${RECORDING_ID}}}\n`,
+  [`media/${RECORDING_ID}.m4a`]: readFileSync(AUDIO_FIXTURE_PATH),
+};
+
+async function chooseMenuItem(page, menuLabel, title) {
+  await page.getByRole('button', {name: menuLabel, exact: true}).click();
+  await page.getByRole('menuitem', {name: title}).click();
+}
+
+async function openFerry(testContext, files) {
+  const app = await openApp(testContext, {files});
+  await app.page.getByRole('button', {name: /^Ferry/}).click();
+  return app;
+}
+
+async function typeAtEnd(page, text) {
+  await page.getByRole('button', {name: 'Continue writing'}).click();
+  await page.locator('[contenteditable]:focus').waitFor();
+  await page.keyboard.type(text);
+}
+
+async function waitForSharedFile({shareSheet}, fileName) {
+  await waitUntil(() => assert.deepEqual(shareSheet.listPaths(), [fileName]));
+}
+
+async function pickFile(page, openPicker, filePath) {
+  const chooser = page.waitForEvent('filechooser');
+  await openPicker();
+  await (await chooser).setFiles(filePath);
+}
+
+test('the shared text has what was typed a moment ago', async testContext => {
+  const app = await openFerry(testContext, {'Ferry.md': ''});
+
+  await typeAtEnd(app.page, 'Salt on the window');
+  await chooseMenuItem(app.page, 'Share', 'Markdown text');
+
+  await waitForSharedFile(app, 'message.txt');
+  assert.equal(
+    app.shareSheet.readText('message.txt'),
+    '# Ferry\n\nSalt on the window\n',
+  );
+});
+
+test('a shared zip arrives byte for byte on another phone', async testContext => {
+  const sender = await openFerry(testContext, SONG_FILES);
+  await chooseMenuItem(sender.page, 'Share', 'Zip with media');
+  await waitForSharedFile(sender, 'Ferry.zip');
+  const {page, documents} = await openApp(testContext);
+
+  await page.getByText('Settings').click();
+  await pickFile(
+    page,
+    () => page.getByRole('button', {name: 'Import a file'}).click(),
+    sender.shareSheet.resolve('Ferry.zip'),
+  );
+
+  await page.getByRole('button', {name: 'Play Recording'}).waitFor();
+  assert.deepEqual(documents.listPaths(), Object.keys(SONG_FILES));
+  for (const [filePath, content] of Object.entries(SONG_FILES)) {
+    assert.deepEqual(documents.readBytes(filePath), Buffer.from(content));
+  }
+});
+
+test('the share sheet receives a PDF', async testContext => {
+  const app = await openFerry(testContext, SONG_FILES);
+
+  await chooseMenuItem(app.page, 'Share', 'PDF');
+
+  await waitForSharedFile(app, 'Ferry.pdf');
+  assert.match(app.shareSheet.readText('Ferry.pdf'), /^%PDF-[^]+%%EOF$/);
+});
+
+test('a picked M4A file becomes a chip at the cursor', async testContext => {
+  const {page, documents} = await openFerry(testContext, {'Ferry.md': ''});
+  await typeAtEnd(page, 'one\ntwo');
+  await page.keyboard.press('ArrowUp');
+  await page.keyboard.press('End');
+
+  await pickFile(
+    page,
+    () => chooseMenuItem(page, 'More', /recording/i),
+    AUDIO_FIXTURE_PATH,
+  );
+
+  await waitUntil(() =>
+    assert.match(
+      documents.readText('Ferry.md'),
+      /^one\n\{\{audio:[\w-]+\}\}\ntwo$/,
+    ),
+  );
+});
