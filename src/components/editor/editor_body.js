@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react';
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {Pressable, View} from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -32,6 +32,26 @@ function useKeyboardVisibility(caret) {
   }, [caret]);
 }
 
+/** Returns scroll view props that show a token appended below the screen. */
+function useScrollToAppendedToken(editor) {
+  const scrollViewRef = useRef(null);
+  const isPendingRef = useRef(false);
+  useEffect(
+    () =>
+      editor.appendEmitter.subscribe(() => {
+        isPendingRef.current = true;
+      }),
+    [editor],
+  );
+  function onContentSizeChange() {
+    if (isPendingRef.current) {
+      isPendingRef.current = false;
+      scrollViewRef.current.scrollToEnd();
+    }
+  }
+  return {ref: scrollViewRef, onContentSizeChange};
+}
+
 /** The scrolling note, and the bars that stay above the keyboard. */
 export const EditorBody = observer(function EditorBody({
   editor,
@@ -43,6 +63,7 @@ export const EditorBody = observer(function EditorBody({
   const [scrollWindow] = useState(() => new ScrollWindow());
   const [barsHeight, setBarsHeight] = useState(0);
   const {isReadMode} = editor;
+  const appendScrollProps = useScrollToAppendedToken(editor);
   useKeyboardVisibility(editor.caret);
 
   function handleScroll({nativeEvent}) {
@@ -60,6 +81,7 @@ export const EditorBody = observer(function EditorBody({
         }
         style={styles.viewport}>
         <KeyboardAwareScrollView
+          {...appendScrollProps}
           bottomOffset={barsHeight + CARET_MARGIN}
           keyboardShouldPersistTaps="always"
           keyboardDismissMode="interactive"

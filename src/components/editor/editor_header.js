@@ -25,7 +25,8 @@ const MoreMenu = observer(function MoreMenu({editor}) {
     messageStore.showToast('Copied');
   }
 
-  function insertRecording() {
+  async function insertRecording() {
+    await editor.flushEdits();
     editor.caret.holdInsertionPoint({shouldRefocus: true});
     insertPickedRecording(note);
   }

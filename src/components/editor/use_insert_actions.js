@@ -22,7 +22,8 @@ export function useInsertActions(editor) {
     }
   }
 
-  function startRecording() {
+  async function startRecording() {
+    await editor.flushEdits();
     editor.caret.holdInsertionPoint({shouldRefocus: true});
     recorderStore.startRecording({note: editor.noteDocument.note});
   }

@@ -34,8 +34,9 @@ function reuseSources(previousLines, nextLines) {
 function restoreTrailingBlankLines(block, inputLines) {
   const lines = trimTrailingBlankLines(inputLines);
   // Text typed into a blank block replaces its first blank line.
-  const textLineCount = trimTrailingBlankLines(block.lines).length || 1;
-  return lines.concat(block.lines.slice(textLineCount));
+  const replacedCount =
+    trimTrailingBlankLines(block.lines).length || Math.min(lines.length, 1);
+  return lines.concat(block.lines.slice(replacedCount));
 }
 
 function joinLines(first, second) {
@@ -51,6 +52,9 @@ export function replaceBlockLines(noteLines, blocks, blockIndex, inputLines) {
   const markerBefore = blocks[blockIndex - 1]?.marker;
   const markerAfter = block.marker;
   const lines = restoreTrailingBlankLines(block, inputLines);
+  if (lines.length === 0 && block.lines.length === 0) {
+    return noteLines;
+  }
   const hasLastText = lines.length > 0 && !isBlankLine(lines.at(-1));
 
   if (markerBefore) {

@@ -5,6 +5,8 @@ import {encodeUrlDelimiters, isWebUrl} from '../web_urls';
 
 const HEADING_TYPES = {h1: 'heading1', h2: 'heading2'};
 const LINE_TAG_PATTERN = /^(?:p|li|h[1-6])$/;
+const PLAIN_LINE_PATTERN =
+  /<(p|h1|h2|li|li checked)>([^<&]+)<\/(?:p|h1|h2|li)>\n?/;
 const SUPPORTED_TAG_PATTERN = /^(?:html|p|br|h1|h2|ul|li|blockquote|b|i|a)$/;
 
 /** An htmlparser2 handler that collects lines. */
@@ -73,6 +75,15 @@ class LineCollector {
     this.endLine();
   }
 
+  addPlainLine(tag, text) {
+    this.openLine ??=
+      tag === 'li checked'
+        ? this.startLine('li', {checked: ''})
+        : this.startLine(tag, {});
+    this.ontext(text);
+    this.endLine();
+  }
+
   changeEmphasis(name, step) {
     if (name === 'b') {
       this.boldDepth += step;
@@ -118,7 +129,17 @@ class LineCollector {
  */
 export function parseInputHtml(html) {
   const collector = new LineCollector();
-  new Parser(collector).end(html);
+  const parser = new Parser(collector);
+  // Most lines have no inline tags or entities, and need no parser.
+  const parts = html.split(PLAIN_LINE_PATTERN);
+  parser.write(parts[0]);
+  for (let index = 1; index < parts.length; index += 3) {
+    collector.addPlainLine(parts[index], parts[index + 1]);
+    if (parts[index + 2] !== '') {
+      parser.write(parts[index + 2]);
+    }
+  }
+  parser.end();
   const {lines, hasUnsupportedMarkup} = collector;
   return {lines, hasUnsupportedMarkup};
 }

@@ -37,7 +37,8 @@ function formatCanonicalSource(line, prefix) {
     for (const escapePattern of ESCAPE_PATTERNS) {
       const content = formatRuns(line.runs, delimiters, escapePattern);
       const startsLikePrefix = getLinePrefix(prefix + content) !== prefix;
-      source = prefix + (startsLikePrefix ? '\\' : '') + content;
+      source =
+        prefix + (startsLikePrefix ? content.replace(/[^ ]/, '\\$&') : content);
       if (readsBackAs(source, line)) {
         return source;
       }

@@ -3,7 +3,7 @@ import {createLine, normalizeText} from './line';
 
 // The lookahead leaves a thematic break such as "* * *" as text.
 const PREFIX_PATTERN =
-  /^(?:##? |> ?|[-*+] \[[ xX]\](?: |$)|(?![-* ]{5,}$)[-*+] )/;
+  /^(?:##? |> ?|[-*+] \[[ xX]\](?: |$)|(?!([-*])(?: *\1){2,} *$)[-*+] )/;
 
 /** Returns the heading, list or quote marker that starts `source`, or ''. */
 export function getLinePrefix(source) {

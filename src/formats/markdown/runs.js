@@ -52,6 +52,13 @@ function mergeRuns(runs) {
   return mergedRuns;
 }
 
+/** Returns whether the emphasis of a gap in `run` depends on another run. */
+function hasUndecidedGap({text, isBold, isItalic}) {
+  return isBold || isItalic
+    ? /^[\s{]|[\s}]$/.test(text)
+    : /^\s*(?:\{\{|$)/.test(text);
+}
+
 /** Splits `run` into its leading gap, its content and its trailing gap. */
 function splitEdgeGaps(run) {
   const parts = run.text.split(GAP_PATTERN);
@@ -70,10 +77,14 @@ export function normalizeRuns(runs) {
   if (runs.length === 1 && isPlainRun(runs[0])) {
     return runs[0].text === '' ? [] : runs;
   }
+  const mergedRuns = mergeRuns(runs);
+  if (!mergedRuns.some(hasUndecidedGap)) {
+    return mergedRuns;
+  }
   const pieces = [];
   let openGaps = [];
   let previous = null;
-  for (const run of mergeRuns(runs)) {
+  for (const run of mergedRuns) {
     const [leading, content, trailing] = splitEdgeGaps(run);
     const leadingGap = createRun(leading, {url: run.url});
     const trailingGap = createRun(trailing, {url: run.url});

@@ -37,6 +37,7 @@ export class BlockInput {
   activeStyles = [];
   isRequested = false;
   isFocused = false;
+  isRemovingMarkup = false;
   reportedSelection = null;
   requestedOffset = null;
   pendingCommands = [];
@@ -56,7 +57,11 @@ export class BlockInput {
     makeObservable(this, {
       activeStyles: observableRef,
       isRequested: observable,
+      isFocused: observable,
       requestView: action,
+      detachView: action,
+      handleFocus: action,
+      handleBlur: action,
       handleState: action,
     });
   }
@@ -89,6 +94,7 @@ export class BlockInput {
 
   detachView() {
     this.content.detachView();
+    this.activeStyles = [];
     this.isFocused = false;
     this.reportedSelection = null;
   }
@@ -105,7 +111,7 @@ export class BlockInput {
   load(lines) {
     this.reportedSelection = null;
     this.requestedOffset = null;
-    this.content.load(lines);
+    return this.content.load(lines);
   }
 
   /** Focuses the input, with the caret at `offset` if that is given. */
@@ -126,6 +132,7 @@ export class BlockInput {
   blur() {
     if (this.isFocused) {
       this.content.view?.blur();
+      this.handleBlur();
     }
   }
 
@@ -146,13 +153,19 @@ export class BlockInput {
   }
 
   async removeUnsupportedMarkup() {
-    // The caret's position after a paste is reported after the HTML.
-    await Promise.resolve();
+    if (this.isRemovingMarkup) {
+      return;
+    }
+    this.isRemovingMarkup = true;
+    // Android reports the caret after the HTML, and before this answer.
+    await this.content.requestHtml();
     const {end} = this.selection;
-    this.load(this.content.lines);
+    const loading = this.load(this.content.lines);
     if (this.isFocused) {
       this.focus(end);
     }
+    await loading;
+    this.isRemovingMarkup = false;
   }
 
   /** The inputs answer Return on an empty item with a second empty item. */
@@ -199,9 +212,9 @@ export class BlockInput {
 
   handleText(text) {
     this.backspaceDetector.handleChange();
+    this.content.handleText(text);
     if (this.content.isListening) {
       this.content.mayHaveNewStyles ||= this.activeStyles.length > 0;
-      this.content.handleText(text);
       this.listener.handleTyping(this);
     }
   }
@@ -211,6 +224,7 @@ export class BlockInput {
     if (end > 0) {
       this.listener.caret.selectToken(null);
     }
+    this.scheduleCheckboxRead();
   }
 
   handleState(state) {
@@ -219,6 +233,15 @@ export class BlockInput {
     );
     this.content.mayHaveNewStyles ||=
       this.content.isTouched && this.activeStyles.length > 0;
+    this.scheduleCheckboxRead();
+  }
+
+  /** A checkbox toggled by a pointer or screen reader only moves the caret. */
+  scheduleCheckboxRead() {
+    if (this.content.isListening && this.activeStyles.includes('checkbox')) {
+      this.content.mayHaveNewStyles = true;
+      this.listener.scheduleRead(this);
+    }
   }
 
   handleKey(key) {

@@ -31,7 +31,7 @@ export class EditorCaret {
 
   /** The BlockInput that has the caret, or null. */
   get input() {
-    return this.isEditing ? this.lastInput : null;
+    return this.isEditing || this.hasFocusedInput() ? this.lastInput : null;
   }
 
   /** `input` is null for the title. */
@@ -68,7 +68,7 @@ export class EditorCaret {
     this.lastInput?.blur();
   }
 
-  /** Keeps the caret for the next token, before a sheet hides the keyboard. */
+  /** Keeps the caret for the next token, before a sheet takes the focus. */
   holdInsertionPoint({shouldRefocus}) {
     this.insertionPoint = this.getCurrentPoint(shouldRefocus);
   }

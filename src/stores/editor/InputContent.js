@@ -35,7 +35,7 @@ export class InputContent {
     this.uiThread = uiThread;
     this.onChange = onChange;
     this.onUnsupportedMarkup = onUnsupportedMarkup;
-    this.setLines(trimTrailingBlankLines(lines));
+    this.load(lines);
     makeObservable(this, {
       hasText: observable,
       isLong: observable,
@@ -53,9 +53,8 @@ export class InputContent {
 
   setLines(lines) {
     this.lines = lines;
-    this.textLength = joinLineTexts(lines).length;
     this.hasText = !lines.every(isBlankLine);
-    this.isLong = this.textLength > MAX_SHORT_LENGTH;
+    this.isLong = joinLineTexts(lines).length > MAX_SHORT_LENGTH;
   }
 
   /** Returns what an input mounts with, to be passed to attachView. */
@@ -77,16 +76,17 @@ export class InputContent {
     this.isLoading = false;
   }
 
-  /** Replaces the content of the input. */
-  load(lines) {
+  /** Replaces the content of the input, and resolves when it has taken it. */
+  async load(lines) {
     this.setLines(trimTrailingBlankLines(lines));
+    this.textLength = joinLineTexts(this.lines).length;
     this.unreadText = null;
     this.loadCount += 1;
     if (this.view) {
       // iOS first reports the new text without its styles.
       this.isLoading = true;
       this.view.setValue(formatInputHtml(this.lines));
-      this.requestHtml();
+      await this.requestHtml();
     }
   }
 
@@ -104,10 +104,12 @@ export class InputContent {
 
   handleText(text) {
     if (this.isListening && this.isLong) {
-      const previousLength = this.unreadText?.length ?? this.textLength;
       // More than one character at once can be a styled paste.
-      this.mayHaveNewStyles ||= text.length > previousLength + 1;
+      this.mayHaveNewStyles ||= text.length > this.textLength + 1;
       this.unreadText = text;
+    }
+    if (this.isTouched) {
+      this.textLength = text.length;
     }
   }
 

@@ -38,6 +38,7 @@ export class NoteEditor {
   text = new TextCommands(this);
   tokens = new TokenCommands(this);
   removalRequestEmitter = new Emitter();
+  appendEmitter = new Emitter();
 
   constructor({noteDocument, mediaStore, platform, uiThread}) {
     this.noteDocument = noteDocument;
@@ -209,8 +210,13 @@ export class NoteEditor {
 
   handleTyping(input) {
     this.caret.selectToken(null);
+    this.hasUnreadTyping ||= input.content.isLong;
+    this.scheduleRead(input);
+  }
+
+  /** The save that this schedules reads the text of a long block. */
+  scheduleRead(input) {
     if (input.content.isLong) {
-      this.hasUnreadTyping = true;
       this.noteDocument.markEdited();
     }
   }

@@ -4,6 +4,10 @@ import {
   moveToken,
   removeToken,
 } from '../../formats/editing/token_edits';
+import {
+  joinLineTexts,
+  trimTrailingBlankLines,
+} from '../../formats/markdown/line';
 import {formatTokenMarker} from '../../formats/tokens';
 
 /** Inserts, removes and moves the tokens of a NoteEditor. */
@@ -26,6 +30,8 @@ export class TokenCommands {
     editor.applyEdit(insertToken(editor.lines, position, token));
     if (point?.shouldRefocus && !editor.isReadMode) {
       editor.caret.moveTo(editor.sections[blockIndex + 1].input, 0);
+    } else if (offset === Infinity) {
+      editor.appendEmitter.emit();
     }
   }
 
@@ -36,7 +42,9 @@ export class TokenCommands {
       return;
     }
     const lowerInput = editor.sections[blockIndex + 1].input;
-    const lowerLength = lowerInput.content.textLength;
+    const lowerLength = joinLineTexts(
+      trimTrailingBlankLines(lowerInput.content.lines),
+    ).length;
     const hasCaret = [editor.sections[blockIndex].input, lowerInput].includes(
       editor.caret.input,
     );

@@ -1,0 +1,171 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {Buffer} from 'buffer';
+import {getNativeViews} from '../../fakes/enriched_text_input';
+import {advanceTime} from '../../support/render_app';
+import {
+  actOnInput,
+  getInputTexts,
+  NOTE_PATH,
+  openSong,
+  press,
+  renderEditor,
+} from '../../support/render_editor';
+
+const SHEET_ANIMATION_MS = 1000;
+
+async function submitSheet(buttonLabel) {
+  await press(buttonLabel);
+  await advanceTime(SHEET_ANIMATION_MS);
+}
+
+async function openLinkSheet(body, start, end) {
+  const app = await renderEditor(body);
+  await actOnInput(0, view => view.select(start, end));
+  await press('Link');
+  return app;
+}
+
+describe('the link sheet', () => {
+  const linkBody = 'see [the **tab**](https://a.example) now';
+
+  it('links the selected text', async () => {
+    const {readAutosavedText} = await openLinkSheet('see the tab', 4, 7);
+    expect(screen.getByLabelText('Display text')).toHaveDisplayValue('the');
+
+    fireEvent.changeText(screen.getByLabelText('URL'), ' https://a.example ');
+    await submitSheet('Insert');
+
+    expect(await readAutosavedText()).toBe('see [the](https://a.example) tab');
+  });
+
+  it('uses the URL as the text when that is left empty', async () => {
+    const {readAutosavedText} = await openLinkSheet('', 0);
+
+    fireEvent.changeText(screen.getByLabelText('URL'), 'http://a.example');
+    await submitSheet('Insert');
+
+    expect(await readAutosavedText()).toBe(
+      '[http://a.example](http://a.example)',
+    );
+  });
+
+  it('shows an error and inserts nothing for a URL that is not http or https', async () => {
+    const {readAutosavedText} = await openLinkSheet('see', 3);
+
+    fireEvent.changeText(screen.getByLabelText('URL'), 'ftp://a.example');
+    await submitSheet('Insert');
+
+    expect(screen.getByText(/starts with http:\/\/ or/)).toBeOnTheScreen();
+    expect(await readAutosavedText()).toBe('see');
+  });
+
+  it('changes the URL of the link at the caret, and keeps its styles', async () => {
+    const {readAutosavedText} = await openLinkSheet(linkBody, 5);
+
+    fireEvent.changeText(screen.getByLabelText('URL'), 'https://b.example');
+    await submitSheet('Save');
+
+    expect(await readAutosavedText()).toBe(linkBody.replace('//a', '//b'));
+  });
+
+  it('removes the link at the caret', async () => {
+    const {readAutosavedText} = await openLinkSheet(linkBody, 5);
+
+    await submitSheet('Remove link');
+
+    expect(await readAutosavedText()).toBe('see the **tab** now');
+  });
+
+  it('opens the link at the caret', async () => {
+    const {device} = await openLinkSheet(linkBody, 5);
+
+    await press('Open link');
+
+    expect(device.Linking.openedUrls).toEqual(['https://a.example']);
+  });
+});
+
+describe('read mode', () => {
+  it('opens links and bare URLs', async () => {
+    const {device} = await renderEditor(
+      '[tab](https://a.example), https://b.example/take_2.',
+    );
+    await press('Read mode');
+
+    screen.getAllByRole('link').forEach(link => fireEvent.press(link));
+
+    expect(device.Linking.openedUrls).toEqual([
+      'https://a.example',
+      'https://b.example/take_2',
+    ]);
+  });
+
+  it('opens nothing for a javascript: link', async () => {
+    const {device} = await renderEditor('[x](javascript:alert(1))');
+    await press('Read mode');
+
+    fireEvent.press(screen.getByText('[x](javascript:alert(1))'));
+
+    expect(device.Linking.openedUrls).toEqual([]);
+  });
+
+  it('toggles a checkbox without an input that could raise the keyboard', async () => {
+    const {readAutosavedText} = await renderEditor('- [ ] milk\n- [ ] eggs\n');
+    await press('Read mode');
+
+    await press('eggs', 'checkbox');
+
+    expect(getNativeViews()).toEqual([]);
+    expect(await readAutosavedText()).toBe('- [ ] milk\n- [x] eggs\n');
+  });
+
+  it('shows a toggled checkbox in the input afterwards', async () => {
+    await renderEditor('- [ ] milk');
+    await press('Read mode');
+    await press('milk', 'checkbox');
+
+    await press('Read mode');
+
+    expect(getNativeViews()[0].html).toContain('<li checked>milk');
+  });
+});
+
+describe.each([
+  ['Latin-1', Buffer.from('café\n- [ ] milk', 'latin1')],
+  ['UTF-16', Buffer.from('\uFEFFcafé', 'utf16le')],
+])('a %s file', (name, bytes) => {
+  it('opens in read mode with the cause, and stays unchanged', async () => {
+    const {files} = await renderEditor(bytes);
+
+    expect(
+      screen.getByText('This file isn’t saved as UTF-8'),
+    ).toBeOnTheScreen();
+    expect(getNativeViews()).toEqual([]);
+    expect(screen.queryByRole('checkbox')).toBeNull();
+    await press('Back');
+    expect(files.readBytes(NOTE_PATH)).toEqual(bytes);
+  });
+});
+
+it('opens an editable copy of a read-only note', async () => {
+  const {files} = await renderEditor(Buffer.from('café', 'latin1'));
+
+  await press('Edit a copy');
+
+  expect(getInputTexts()).toEqual(['caf\uFFFD']);
+  expect(files.listPaths()).toHaveLength(2);
+});
+
+it('offers to try again when the file cannot be read', async () => {
+  const {device} = await renderEditor('verse');
+  await press('Back');
+  const readFile = jest.spyOn(device.fs, 'readFile');
+  readFile.mockRejectedValue(new Error('EIO'));
+
+  await openSong();
+  expect(screen.getByText('Can’t open this note')).toBeOnTheScreen();
+  readFile.mockRestore();
+  await press('Try again');
+
+  expect(getInputTexts()).toEqual(['verse']);
+});

@@ -1,0 +1,143 @@
+import {act, screen} from '@testing-library/react-native';
+import {advanceTime} from '../../support/render_app';
+import {
+  actOnInput,
+  chooseMenuItem,
+  getFocusedView,
+  getInputTexts,
+  NOTE_PATH,
+  press,
+  renderEditor,
+  settleEditor,
+  typeText,
+} from '../../support/render_editor';
+
+const LONG_TEXT = 'Salt on the window\n'.repeat(100);
+
+async function setAppState(device, state) {
+  act(() => {
+    device.AppState.setState(state);
+  });
+  await settleEditor();
+}
+
+describe.each([
+  ['short', '**end**'],
+  ['long', `${LONG_TEXT}**end**`],
+])('the last keystroke in a %s block', (name, body) => {
+  const expectedBody = body.replace('end', 'ends');
+
+  it('reaches the file on Back', async () => {
+    const {files} = await renderEditor(body);
+    await actOnInput(0, view => view.select());
+
+    getFocusedView().type('s');
+    await press('Back');
+
+    expect(files.readText(NOTE_PATH)).toBe(expectedBody);
+  });
+
+  it('reaches the file when the app leaves the foreground', async () => {
+    const {device, files} = await renderEditor(body);
+    await actOnInput(0, view => view.select());
+
+    await typeText('s');
+    await setAppState(device, 'background');
+
+    expect(files.readText(NOTE_PATH)).toBe(expectedBody);
+  });
+
+  it('reaches the file when the input unmounts without notice', async () => {
+    const {files} = await renderEditor(body);
+    await actOnInput(0, view => view.select());
+
+    await typeText('s');
+    screen.unmount();
+    await jest.advanceTimersByTimeAsync(100);
+
+    expect(files.readText(NOTE_PATH)).toBe(expectedBody);
+  });
+});
+
+describe('a long block', () => {
+  it('saves unstyled typing without building HTML', async () => {
+    const {readAutosavedText} = await renderEditor(`# Verse\n${LONG_TEXT}end`);
+    await actOnInput(0, view => view.select());
+
+    await typeText('s\nmore');
+
+    expect(await readAutosavedText()).toBe(`# Verse\n${LONG_TEXT}ends\nmore`);
+    expect(getFocusedView().htmlRequestCount).toBe(0);
+  });
+
+  it('saves a change of style', async () => {
+    const {readAutosavedText} = await renderEditor(LONG_TEXT);
+    await actOnInput(0, view => view.select(0, 4));
+
+    await press('Italic');
+
+    expect(await readAutosavedText()).toBe(LONG_TEXT.replace('Salt', '*Salt*'));
+  });
+
+  it('saves a tap on a checkbox', async () => {
+    const {readAutosavedText} = await renderEditor(`- [ ] milk\n${LONG_TEXT}`);
+
+    await actOnInput(0, view => view.tapCheckbox(0));
+
+    expect(await readAutosavedText()).toBe(`- [x] milk\n${LONG_TEXT}`);
+  });
+
+  it('undoes typing that has not been saved yet', async () => {
+    await renderEditor(`${LONG_TEXT}end`);
+    await actOnInput(0, view => view.select());
+    await typeText('s');
+
+    await chooseMenuItem('More', 'Undo');
+
+    expect(getInputTexts()).toEqual([`${LONG_TEXT}end`]);
+  });
+});
+
+describe('undo and redo', () => {
+  async function renderWithTwoEdits() {
+    const app = await renderEditor('_a_ z');
+    await actOnInput(0, view => view.select(2));
+    await typeText('one');
+    await advanceTime(1000);
+    await typeText('two');
+    return app;
+  }
+
+  it('undoes the typing since the last pause, and puts the caret there', async () => {
+    await renderWithTwoEdits();
+
+    await chooseMenuItem('More', 'Undo');
+    await typeText('!');
+
+    expect(getInputTexts()).toEqual(['a one!z']);
+  });
+
+  it('redoes what was undone', async () => {
+    const {readAutosavedText} = await renderWithTwoEdits();
+    await chooseMenuItem('More', 'Undo');
+
+    await chooseMenuItem('More', 'Redo');
+
+    expect(await readAutosavedText()).toBe('_a_ onetwoz');
+  });
+});
+
+it('shows a change made outside the app, and clears the undo history', async () => {
+  const {device, files} = await renderEditor('one');
+  await actOnInput(0, view => view.select());
+  await typeText('!');
+  await setAppState(device, 'background');
+
+  files.write(NOTE_PATH, '# two');
+  await setAppState(device, 'active');
+  await press('More');
+
+  expect(getInputTexts()).toEqual(['two']);
+  expect(screen.getByRole('menuitem', {name: 'Undo'})).toBeDisabled();
+  expect(files.readText(NOTE_PATH)).toBe('# two');
+});
