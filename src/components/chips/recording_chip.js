@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {MAX_LABEL_LENGTH} from '../../formats/recording_json';
 import {TOUCH_TARGET} from '../../theme/metrics';
 import {createStyleHook} from '../../theme/theme_context';
+import {formatDuration} from '../../utils/duration';
 import {AppText} from '../controls/app_text';
 import {MenuButton} from '../controls/menu_button';
 import {Touchable} from '../controls/touchable';
@@ -14,10 +15,13 @@ import {LoopSheet} from '../playback/loop_sheet';
 import {formatLength, formatProgress} from '../playback/playback_time';
 import {LoopButton, PlayButton} from '../playback/transport_buttons';
 import {useChipVisibility} from '../playback/use_chip_visibility';
+import {useLayoutWidth} from '../layout/use_layout_width';
 import {useServices} from '../services_context';
 import {useShowSheet} from '../sheets/sheet_host';
 import {TextPromptSheet} from '../sheets/text_prompt_sheet';
 import {UnavailableChip} from './unavailable_chip';
+
+const MIN_WIDTH_FOR_BOTH_TIMES = 160;
 
 // Only this part of the active chip reads the position, and so renders with it.
 const ChipSummary = observer(function ChipSummary({recording, isActive}) {
@@ -25,12 +29,17 @@ const ChipSummary = observer(function ChipSummary({recording, isActive}) {
   const styles = useStyles();
   const {displayLabel, durationMs} = recording;
   const positionMs = isActive ? playbackStore.positionMs : 0;
+  const [width, onLayout] = useLayoutWidth();
+  const isNarrow = width > 0 && width < MIN_WIDTH_FOR_BOTH_TIMES;
+  const activeTime = isNarrow
+    ? formatDuration(positionMs)
+    : formatProgress(positionMs, durationMs);
   return (
     <Touchable
       label={`${displayLabel}, ${formatLength(durationMs)}`}
       onPress={() => playbackStore.togglePlayback(recording)}
       style={styles.summary}>
-      <View style={styles.titleRow}>
+      <View onLayout={onLayout} style={styles.titleRow}>
         <AppText
           variant="secondary"
           numberOfLines={1}
@@ -40,9 +49,7 @@ const ChipSummary = observer(function ChipSummary({recording, isActive}) {
           {displayLabel}
         </AppText>
         <AppText variant="caption" color="textSecondary" isTabular isCompact>
-          {isActive
-            ? formatProgress(positionMs, durationMs)
-            : formatLength(durationMs)}
+          {isActive ? activeTime : formatLength(durationMs)}
         </AppText>
       </View>
       <ChipWaveform recording={recording} positionMs={positionMs} />

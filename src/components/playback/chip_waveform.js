@@ -2,14 +2,14 @@ import {observer} from 'mobx-react';
 import {View} from 'react-native';
 import Svg, {Rect} from 'react-native-svg';
 import {useColors} from '../../theme/theme_context';
-import {useLayoutWidth} from './use_layout_width';
+import {useLayoutWidth} from '../layout/use_layout_width';
 import {useWaveformLevels, WaveformBars} from './waveform_bars';
 
 const HEIGHT = 24;
 const BAR_PITCH = 4.5;
-const MARKER_WIDTH = 2;
+const MIN_REGION_WIDTH = 2;
 
-/** A recording's waveform with its loop markers, filled up to `positionMs`. */
+/** A recording's waveform with its loop region, filled up to `positionMs`. */
 export const ChipWaveform = observer(function ChipWaveform({
   recording,
   positionMs,
@@ -20,12 +20,29 @@ export const ChipWaveform = observer(function ChipWaveform({
   const levels = useWaveformLevels(peaks, width, BAR_PITCH);
   const bars = {levels, width, height: HEIGHT, barWidth: 2.5};
   const toIndex = timeMs => Math.round((timeMs / durationMs) * levels.length);
-  const toX = timeMs => (timeMs / durationMs) * (width - MARKER_WIDTH);
+  const toX = timeMs => (timeMs / durationMs) * (width - 1);
+  const regionColor = isLoopEnabled ? colors.accent : colors.inactive;
   const isInLoop = isLoopEnabled && positionMs >= region.startMs;
 
   return (
     <View onLayout={onLayout}>
       <Svg width="100%" height={HEIGHT}>
+        {hasLoopMarkers && (
+          <Rect
+            testID="loop-region"
+            x={toX(region.startMs) + 0.5}
+            y={0.5}
+            width={Math.max(
+              toX(region.endMs - region.startMs),
+              MIN_REGION_WIDTH,
+            )}
+            height={HEIGHT - 1}
+            rx={4}
+            stroke={regionColor}
+            fill={regionColor}
+            fillOpacity={0.08}
+          />
+        )}
         <WaveformBars {...bars} color="inactive" />
         <WaveformBars
           {...bars}
@@ -33,18 +50,6 @@ export const ChipWaveform = observer(function ChipWaveform({
           startIndex={isInLoop ? toIndex(region.startMs) : 0}
           endIndex={toIndex(positionMs)}
         />
-        {hasLoopMarkers &&
-          Object.entries(region).map(([marker, timeMs]) => (
-            <Rect
-              key={marker}
-              testID="loop-marker"
-              x={toX(timeMs)}
-              width={MARKER_WIDTH}
-              height={HEIGHT}
-              rx={1}
-              fill={isLoopEnabled ? colors.accent : colors.textSecondary}
-            />
-          ))}
       </Svg>
     </View>
   );

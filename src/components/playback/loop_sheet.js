@@ -93,7 +93,7 @@ export const LoopSheet = observer(function LoopSheet({recording, onClose}) {
           <View style={styles.rightSide}>
             <LoopButton
               recording={recording}
-              size={48}
+              discSize={48}
               enabledBackground="accentTint"
             />
           </View>

@@ -5,7 +5,7 @@ import Svg from 'react-native-svg';
 import {TOUCH_TARGET} from '../../theme/metrics';
 import {createStyleHook} from '../../theme/theme_context';
 import {useServices} from '../services_context';
-import {useLayoutWidth} from './use_layout_width';
+import {useLayoutWidth} from '../layout/use_layout_width';
 import {useWaveformLevels, WaveformBars} from './waveform_bars';
 
 const HEIGHT = 108;

@@ -1,5 +1,6 @@
 import {NavigationContext} from '@react-navigation/native';
 import {useContext, useId, useLayoutEffect, useRef} from 'react';
+import {KeyboardController} from 'react-native-keyboard-controller';
 import {useServices} from '../services_context';
 import {ChipViewportContext} from './chip_viewport';
 
@@ -17,7 +18,14 @@ async function isInsideViewport(chipView, viewportView) {
     [chipView, viewportView].map(measureView),
   );
   const middle = chip.top + chip.height / 2;
-  return middle > viewport.top && middle < viewport.top + viewport.height;
+  // The keyboard covers the viewport without resizing it.
+  const keyboardHeight = KeyboardController.isVisible()
+    ? KeyboardController.state().height
+    : 0;
+  return (
+    middle > viewport.top &&
+    middle < viewport.top + viewport.height - keyboardHeight
+  );
 }
 
 /**

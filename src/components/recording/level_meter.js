@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import Svg from 'react-native-svg';
-import {useLayoutWidth} from '../playback/use_layout_width';
+import {useLayoutWidth} from '../layout/use_layout_width';
 import {WaveformBars} from '../playback/waveform_bars';
 
 const HEIGHT = 60;

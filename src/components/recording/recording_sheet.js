@@ -108,5 +108,5 @@ const useStyles = createStyleHook(colors => ({
   time: {fontSize: 34, lineHeight: 44},
   controls: {flexDirection: 'row', alignItems: 'center'},
   side: {flex: 1, alignItems: 'center'},
-  caption: {textAlign: 'center'},
+  caption: {paddingHorizontal: 8, textAlign: 'center'},
 }));

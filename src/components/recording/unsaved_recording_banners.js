@@ -6,7 +6,7 @@ const BANNER_TEXTS = {
   'save-failed':
     'Couldn’t add your recording to its note. The audio is kept on this phone.',
   unplayable:
-    'A recording was cut off before it finished, and won’t play. Its file is kept, and a repair tool may recover the audio.',
+    'A recording was cut off and won’t play. Its file is kept, so you can share it with a repair tool.',
 };
 
 function createBannerActions(services, {pending, cause}) {

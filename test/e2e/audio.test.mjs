@@ -1,0 +1,172 @@
+import assert from 'node:assert/strict';
+import {readFileSync} from 'node:fs';
+import path from 'node:path';
+import {test} from 'node:test';
+import {openApp, waitUntil} from './support/harness.mjs';
+import {createOutputCapture} from './support/output_capture.mjs';
+
+const RECORDING_ID = '7c9e6679-7425-40de-944b-e07fc1f90ae7';
+const TONE_FRAME_COUNT = 36000;
+const TONE_FILES = {
+  'song.md': `line one\n{{audio:${RECORDING_ID}}}\n`,
+  [`media/${RECORDING_ID}.m4a`]: readFileSync(
+    path.join(import.meta.dirname, '../fixtures/audio/tone_aac.m4a'),
+  ),
+};
+
+const getButton = (page, name) => page.getByRole('button', {name, exact: true});
+
+async function openSong(testContext, options) {
+  const app = await openApp(testContext, options);
+  await app.page.getByRole('button', {name: /^song/}).click();
+  return app;
+}
+
+async function focusFirstLine(page) {
+  const input = page
+    .getByLabel('Note text')
+    .locator('[contenteditable]')
+    .first();
+  await input.getByText('line one').click();
+  await page.keyboard.press('End');
+}
+
+/** Copies what the app sends to the speakers into `window.capturedFrames`. */
+function captureOutput(page) {
+  return page.evaluate(`{
+    const {connect} = AudioNode.prototype;
+    const {resume} = AudioContext.prototype;
+    let capture;
+    AudioContext.prototype.resume = async function () {
+      await resume.call(this);
+      capture ??= await (${createOutputCapture})(this);
+      window.capturedFrames = capture.frames;
+    };
+    AudioBufferSourceNode.prototype.connect = function () {
+      return connect.call(this, capture.input);
+    };
+  }`);
+}
+
+test('acceptance 5: a 5 s recording becomes a chip at the cursor and an M4A file', async testContext => {
+  const {page, documents} = await openSong(testContext, {
+    files: {'song.md': 'line one\nline two\n'},
+  });
+  await focusFirstLine(page);
+
+  await getButton(page, 'Record').click();
+  await page
+    .getByRole('timer')
+    .filter({hasText: /0:0[5-9]/})
+    .waitFor();
+  await getButton(page, 'Stop').click();
+
+  const [, id] = await waitUntil(() => {
+    const match = documents
+      .readText('song.md')
+      .match(/^line one\n{{audio:(.+)}}\nline two\n$/);
+    assert.ok(match, documents.readText('song.md'));
+    return match;
+  });
+  const {durationMs} = JSON.parse(documents.readText(`media/${id}.audio.json`));
+  assert.ok(durationMs > 4500, `durationMs is ${durationMs}`);
+  assert.equal(
+    documents.readBytes(`media/${id}.m4a`).toString('latin1', 4, 11),
+    'ftypM4A',
+  );
+  const seconds = String(Math.round(durationMs / 1000)).padStart(2, '0');
+  await getButton(page, `Recording, 0:${seconds}`).click();
+  await page.getByText(`0:01 / 0:${seconds}`).waitFor();
+});
+
+test('acceptance 6: a denied microphone shows the explanation and creates no file', async testContext => {
+  const {page, documents} = await openSong(testContext, {
+    files: {'song.md': 'line one\n'},
+    query: '?microphone=blocked',
+  });
+
+  await getButton(page, 'Record').click();
+
+  await page.getByText('Riffleaf needs the microphone').waitFor();
+  await getButton(page, 'Open Settings').waitFor();
+  assert.deepEqual(documents.listPaths(), ['song.md']);
+  assert.throws(() => documents.readBytes('.recordings'), {code: 'ENOENT'});
+});
+
+test('acceptance 7: a loop repeats with no gap while the typed text saves', async testContext => {
+  const {page, documents} = await openSong(testContext, {files: TONE_FILES});
+  await captureOutput(page);
+
+  await getButton(page, 'Loop').click();
+  await getButton(page, 'Play Recording').click();
+  await focusFirstLine(page);
+  await page.keyboard.type(' and a second half', {delay: 80});
+
+  await waitUntil(() =>
+    assert.match(
+      documents.readText('song.md'),
+      /^line one and a second half\n/,
+    ),
+  );
+  const frames = await waitUntil(async () => {
+    const captured = await page.evaluate(() => window.capturedFrames);
+    const sounding = captured.slice(captured.findIndex(sample => sample !== 0));
+    assert.ok(sounding.length > 4 * TONE_FRAME_COUNT);
+    return sounding;
+  });
+  const firstDifferentIndex = frames.findIndex(
+    (sample, index) =>
+      Math.abs(sample - frames[index % TONE_FRAME_COUNT]) > 1e-4,
+  );
+  assert.equal(firstDifferentIndex, -1);
+  assert.ok(frames.some(sample => sample > 0.4));
+});
+
+test('a dragged loop marker is saved, and the player bar follows the loop to the list', async testContext => {
+  const {page, documents} = await openSong(testContext, {files: TONE_FILES});
+  await getButton(page, 'Play Recording').waitFor();
+  await getButton(page, 'Recording options').click();
+  await page.getByRole('menuitem', {name: 'Loop start and end'}).click();
+  const waveform = page.getByRole('img', {name: 'Waveform'});
+
+  await waveform.hover({position: {x: 6, y: 50}});
+  const {x, y, width} = await waveform.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width, y + 50, {steps: 5});
+  await page.mouse.up();
+
+  await waitUntil(() => {
+    const metadata = JSON.parse(
+      documents.readText(`media/${RECORDING_ID}.audio.json`),
+    );
+    assert.deepEqual([metadata.loopStartMs, metadata.loopEndMs], [550, null]);
+  });
+  await getButton(page.getByRole('dialog'), 'Play Recording').click();
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Back').click();
+  await getButton(
+    page.getByRole('toolbar', {name: 'Player'}),
+    'Pause Recording',
+  ).waitFor();
+});
+
+test('a backdrop tap and a swipe do not end a recording', async testContext => {
+  const {page} = await openApp(testContext);
+  await getButton(page, 'Record an idea').click();
+  await page.getByRole('timer').hover();
+
+  await page.mouse.down();
+  await page.mouse.move(195, 840, {steps: 5});
+  await page.mouse.up();
+  await page.mouse.click(195, 200);
+
+  const secondCount = Number(
+    (await page.getByRole('timer').textContent()).slice(2),
+  );
+  await waitUntil(async () => {
+    const time = await page.getByRole('timer').textContent();
+    assert.ok(Number(time.slice(2)) > secondCount + 1);
+  });
+  await getButton(page, 'Stop').click();
+  await getButton(page, 'Play Recording').waitFor();
+});
