@@ -1,9 +1,11 @@
 import {parseNoteText} from '../../formats/front_matter';
 import {toPlainText} from '../../formats/markdown/plain_text';
-import {appendToTitle, createSlug} from '../../formats/note_names';
+import {createSlug} from '../../formats/note_names';
 import {AppError} from '../../utils/errors';
 import {removeExtension} from '../../utils/file_names';
 
+// Up to 60 characters of the first line, cut between words where it has several.
+const OPENING_WORDS_PATTERN = /\S.{0,59}(?=\s|$)|\S{60}/u;
 const DEFAULT_TITLES = {audio: 'Imported recording', tab: 'Imported tab'};
 
 function isTabFile(fileName, text) {
@@ -22,8 +24,8 @@ function createNoteFileName(fileName, text) {
   if (fields.title) {
     return `${createSlug(fields.title)}.md`;
   }
-  const firstLine = /\S.*/.exec(toPlainText(body))?.[0] ?? 'Imported note';
-  return `${appendToTitle(firstLine, '')}.md`;
+  const opening = OPENING_WORDS_PATTERN.exec(toPlainText(body))?.[0].trim();
+  return `${opening ?? 'Imported note'}.md`;
 }
 
 /**

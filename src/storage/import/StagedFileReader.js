@@ -50,7 +50,7 @@ export class StagedFileReader {
   /** Resolves to the imported media of a playable M4A file. */
   async readRecording(path, fileName) {
     const header = await readAudioHeader(this.fileSystem, path);
-    const name = getReadableStem(fileName ?? '');
+    const name = fileName ? getReadableStem(fileName) : (header.title ?? '');
     return {type: 'audio', id: null, path, name, header};
   }
 

@@ -42,6 +42,15 @@ describe('a picked file', () => {
     expect(app.files.readText(notes[0].path)).toBe(text);
   });
 
+  it('shortens a title from a long first line between words', async () => {
+    const {notes} = await importContent(
+      await createTestApp(),
+      'harbour '.repeat(20),
+    );
+
+    expect(notes[0].title).toBe('harbour '.repeat(7).trim());
+  });
+
   it.each(['{title: Silent Night}\n[G]Silent', 'PK and the band'])(
     'reads %j as text',
     async text => {
