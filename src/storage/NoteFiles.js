@@ -4,7 +4,7 @@ import {
   toStorableText,
 } from '../formats/note_content';
 import {createNumberedName, getCollisionKey} from '../formats/note_names';
-import {getByteLength} from '../utils/utf8';
+import {getByteLength, isUtf8Text} from '../utils/utf8';
 
 /** Reads, writes and names the Markdown files under the storage root. */
 export class NoteFiles {
@@ -31,7 +31,7 @@ export class NoteFiles {
     const {size, modifiedAt} = await this.storageRoot.getStat(path);
     assertNoteSize(size);
     const text = await this.storageRoot.readText(path);
-    const isUtf8 = !text.includes('\0') && getByteLength(text) === size;
+    const isUtf8 = isUtf8Text(text, size);
     return {text, content: parseNoteContent(text), isUtf8, size, modifiedAt};
   }
 

@@ -1,3 +1,4 @@
+import {autorun} from 'mobx';
 import {createTestApp} from '../support/create_test_app';
 import {openNoteAt} from '../support/note_helpers';
 
@@ -24,6 +25,19 @@ it('lists directories in tree order, with the notes in and below each', async ()
     {path: 'b', noteCount: 1},
     {path: 'C', noteCount: 0},
   ]);
+});
+
+it('recounts after a move, and not after a save', async () => {
+  const app = await createTestApp({files: {'Songs/a.md': ''}});
+  const noteCounts = [];
+  autorun(() => noteCounts.push(app.directoryStore.directories[0].noteCount));
+  const noteDocument = await openNoteAt(app, 'Songs/a.md');
+
+  noteDocument.setBody('typed');
+  await noteDocument.save();
+  await app.noteStore.moveNote(noteDocument.note, '');
+
+  expect(noteCounts).toEqual([1, 0]);
 });
 
 it('hides the media directory and dot-directories', async () => {

@@ -4,6 +4,10 @@ import {getBaseName, getParentPath} from '../../utils/paths';
 
 const EMPTY_LIST = [];
 
+// `path` and `isDownloaded` rarely change and are read for all notes at once.
+// One shared atom keeps those readers from rerunning after every save.
+const locationAtom = createAtom('Note.location');
+
 let noteCount = 0;
 
 /**
@@ -33,7 +37,8 @@ export class Note {
   }
 
   get path() {
-    return this.entry.path;
+    locationAtom.reportObserved();
+    return this.currentEntry.path;
   }
 
   get directoryPath() {
@@ -49,7 +54,8 @@ export class Note {
   }
 
   get isDownloaded() {
-    return this.entry.isDownloaded;
+    locationAtom.reportObserved();
+    return this.currentEntry.isDownloaded;
   }
 
   get isIndexed() {
@@ -91,8 +97,12 @@ export class Note {
   }
 
   updateEntry(changes) {
+    const {path, isDownloaded} = this.currentEntry;
     this.currentEntry = {...this.currentEntry, ...changes};
     this.entryAtom.reportChanged();
+    if (this.path !== path || this.isDownloaded !== isDownloaded) {
+      locationAtom.reportChanged();
+    }
   }
 
   setContent(content) {

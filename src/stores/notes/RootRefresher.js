@@ -20,13 +20,13 @@ export class RootRefresher {
   /** Never rejects: a failed scan sets the index's status to 'error'. */
   async rescan() {
     await this.noteFiles
-      .runExclusive(() => this.scanAndMaintain())
+      .runExclusive(() => this.scanAndCleanUp())
       .catch(() => {});
     await this.refreshDocuments();
     await this.rescanEmitter.emit();
   }
 
-  async scanAndMaintain() {
+  async scanAndCleanUp() {
     await this.noteIndex.scan();
     const {listing} = this.noteIndex;
     this.reportSkippedDirectories(listing);
