@@ -38,8 +38,11 @@ export async function typeText(text) {
   await settleEditor();
 }
 
+/** Returns each input's text as it looks, with U+00A0 as a space. */
 export function getInputTexts() {
-  return getNativeViews().map(view => view.storage.text);
+  return getNativeViews().map(view =>
+    view.storage.text.replaceAll('\u00a0', ' '),
+  );
 }
 
 export async function openSong() {

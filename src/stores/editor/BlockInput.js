@@ -48,7 +48,10 @@ export class BlockInput {
     this.content = new InputContent({
       lines,
       uiThread,
-      onChange: () => listener.handleContentChange(this),
+      onChange: () => {
+        this.backspaceDetector.handleChange();
+        listener.handleContentChange(this);
+      },
       onUnsupportedMarkup: () => this.removeUnsupportedMarkup(),
     });
     this.backspaceDetector = new BackspaceDetector(() =>
