@@ -64,9 +64,7 @@ export class NoteListStore {
   }
 
   get visibleNotes() {
-    return this.isSearching
-      ? this.searchStore.filterNotes(this.directoryNotes, this.terms)
-      : this.directoryNotes;
+    return this.searchStore.filterNotes(this.directoryNotes, this.terms);
   }
 
   selectDirectory(path) {

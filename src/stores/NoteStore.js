@@ -43,6 +43,10 @@ export class NoteStore {
     );
   }
 
+  isOpen(note) {
+    return this.openDocuments.findDocument(note) !== undefined;
+  }
+
   rescan() {
     return this.refresher.rescan();
   }

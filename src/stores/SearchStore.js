@@ -1,7 +1,15 @@
-import {makeObservable, observableRef, reaction, runInAction} from 'mobx';
+import {
+  createAtom,
+  makeObservable,
+  observableRef,
+  reaction,
+  runInAction,
+  when,
+} from 'mobx';
 import {toPlainText} from '../formats/markdown/plain_text';
 import {findExcerpt} from '../formats/search/excerpt';
-import {createTermIndex, createTermMatcher} from '../formats/search/term_index';
+import {extractTerms} from '../formats/search/folding';
+import {InvertedIndex} from '../formats/search/InvertedIndex';
 
 const BATCH_DURATION_MS = 8;
 
@@ -10,19 +18,18 @@ const BATCH_DURATION_MS = 8;
  * objects: reading 5,000 observable notes would take longer than a frame.
  */
 export class SearchStore {
-  /** Maps a note to {text, termIndex, stopObserving}. */
+  index = new InvertedIndex();
+  /** Maps a note to {id, text, stopObserving}, with its id in `index`. */
   records = new Map();
+  recordsAtom = createAtom('SearchStore.records');
   pendingNotes = new Set();
   isBatchScheduled = false;
-  /** Increments whenever `records` has changed. */
-  revision = 0;
 
   constructor({noteStore, mediaStore}) {
     this.noteStore = noteStore;
     this.mediaStore = mediaStore;
     makeObservable(this, {
       isBatchScheduled: observableRef,
-      revision: observableRef,
     });
     reaction(
       () => noteStore.notes,
@@ -36,14 +43,12 @@ export class SearchStore {
 
   /** Returns those of `notes` that contain every one of the folded `terms`. */
   filterNotes(notes, terms) {
+    if (terms.length === 0) {
+      return notes;
+    }
     const records = this.getObservedRecords();
-    return terms.reduce((candidates, term) => {
-      const containsTerm = createTermMatcher(term);
-      return candidates.filter(note => {
-        const record = records.get(note);
-        return record !== undefined && containsTerm(record.termIndex);
-      });
-    }, notes);
+    const isMatch = this.index.createMatcher(terms);
+    return notes.filter(note => isMatch(records.get(note)?.id));
   }
 
   /** Returns the line or media name of `note` that matches best, or null. */
@@ -58,9 +63,10 @@ export class SearchStore {
       .filter(Boolean);
   }
 
-  /** Reads `revision`, so that the calling observer reruns after each batch. */
+  /** Makes the calling observer rerun after each batch. */
   getObservedRecords() {
-    return this.revision > 0 ? this.records : new Map();
+    this.recordsAtom.reportObserved();
+    return this.records;
   }
 
   syncNotes(notes) {
@@ -68,6 +74,7 @@ export class SearchStore {
     this.records.forEach((record, note) => {
       if (!currentNotes.has(note)) {
         record.stopObserving();
+        this.index.removeText(record.id);
         this.records.delete(note);
       }
     });
@@ -95,20 +102,22 @@ export class SearchStore {
         break;
       }
     }
-    this.revision += 1;
+    this.recordsAtom.reportChanged();
     this.isBatchScheduled = false;
     this.scheduleBatch();
   }
 
   indexNote(note) {
-    const text = [toPlainText(note.body), ...this.getMediaNames(note)].join(
-      '\n',
-    );
+    const previous = this.records.get(note);
+    if (previous) {
+      this.index.removeText(previous.id);
+    }
+    const lines = [toPlainText(note.body), ...this.getMediaNames(note)];
+    const text = lines.join('\n');
     this.records.set(note, {
+      id: this.index.addText(extractTerms(`${note.title}\n${text}`)),
       text,
-      termIndex: createTermIndex(`${note.title}\n${text}`),
-      stopObserving:
-        this.records.get(note)?.stopObserving ?? this.observeNote(note),
+      stopObserving: previous?.stopObserving ?? this.observeNote(note),
     });
   }
 
@@ -116,10 +125,19 @@ export class SearchStore {
   observeNote(note) {
     return reaction(
       () => [note.title, note.body, this.getMediaNames(note)],
-      () => {
-        this.pendingNotes.add(note);
-        this.scheduleBatch();
-      },
+      // Indexing a long note after every autosave would delay typing.
+      () =>
+        when(
+          () => !this.noteStore.isOpen(note),
+          () => this.queueNote(note),
+        ),
     );
+  }
+
+  queueNote(note) {
+    if (this.records.has(note)) {
+      this.pendingNotes.add(note);
+      this.scheduleBatch();
+    }
   }
 }

@@ -3,6 +3,7 @@ import {getBaseName} from '../../utils/paths';
 import {useServices} from '../services_context';
 import {useShowSheet} from '../sheets/sheet_host';
 import {TextPromptSheet} from '../sheets/text_prompt_sheet';
+import {DirectoryPickerSheet} from './directory_picker_sheet';
 
 /** Returns what the user can do to a directory, each with its prompt and messages. */
 export function useDirectoryActions() {
@@ -22,6 +23,12 @@ export function useDirectoryActions() {
       },
     });
     return path && {path, name: getBaseName(path)};
+  }
+
+  /** Resolves to a chosen or new directory as {path, name}, or to null on cancel. */
+  async function pickDirectory(sheetProps) {
+    const choice = await showSheet(DirectoryPickerSheet, sheetProps);
+    return choice && (choice.directory ?? createDirectory(''));
   }
 
   function renameDirectory({path, name}) {
@@ -74,5 +81,5 @@ export function useDirectoryActions() {
     ];
   }
 
-  return {createDirectory, getMenuActions};
+  return {createDirectory, pickDirectory, getMenuActions};
 }

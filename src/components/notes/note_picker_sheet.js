@@ -61,6 +61,6 @@ export const NotePickerSheet = observer(function NotePickerSheet({onClose}) {
 
 const styles = StyleSheet.create({
   // A fixed height keeps the search field still while the results change.
-  list: {height: 360, flexGrow: 0, flexShrink: 1, marginTop: 4},
+  list: {height: 360, flexGrow: 0, flexShrink: 1, margin: 4},
   message: {padding: TEXT_MARGIN, textAlign: 'center'},
 });

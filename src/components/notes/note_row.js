@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react';
-import {StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {formatDateHeading} from '../../utils/dates';
 import {LongPressMenu} from '../controls/long_press_menu';
 import {SectionHeading} from '../layout/section';
@@ -26,6 +26,7 @@ export const NoteRow = observer(function NoteRow({
   );
 
   function openNote() {
+    Keyboard.dismiss();
     openRowRef.current?.close();
     navigation.navigate('NoteEditor', {noteKey: note.key});
   }

@@ -1,6 +1,6 @@
 import {MAX_TITLE_LENGTH} from '../../formats/note_names';
 import {formatCount} from '../../utils/plural';
-import {DirectoryPickerSheet} from '../directories/directory_picker_sheet';
+import {useDirectoryActions} from '../directories/use_directory_actions';
 import {useServices} from '../services_context';
 import {useShareActions} from '../share/use_share_actions';
 import {useShowSheet} from '../sheets/sheet_host';
@@ -45,6 +45,7 @@ function buildDeletionDialog(note) {
 export function useNoteActions() {
   const {noteStore, messageStore, dialogs} = useServices();
   const {getNoteShareActions} = useShareActions();
+  const {pickDirectory} = useDirectoryActions();
   const showSheet = useShowSheet();
 
   function renameNote(note) {
@@ -58,7 +59,7 @@ export function useNoteActions() {
   }
 
   async function moveNote(note) {
-    const directory = await showSheet(DirectoryPickerSheet, {
+    const directory = await pickDirectory({
       subtitle: note.title,
       currentPath: note.directoryPath,
     });

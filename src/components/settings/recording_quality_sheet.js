@@ -1,3 +1,4 @@
+import {StyleSheet, View} from 'react-native';
 import {Button} from '../controls/button';
 import {ListRow} from '../layout/list_row';
 import {SheetHeader} from '../sheets/sheet_header';
@@ -17,17 +18,21 @@ export function RecordingQualitySheet({currentQuality, onClose}) {
       <SheetHeader title="Recording quality" subtitle="For new recordings">
         <Button label="Cancel" variant="quiet" onPress={() => onClose()} />
       </SheetHeader>
-      {Object.entries(RECORDING_QUALITY_OPTIONS).map(
-        ([quality, option], index) => (
-          <ListRow
-            key={quality}
-            {...option}
-            isFirst={index === 0}
-            isChecked={quality === currentQuality}
-            onPress={() => onClose(quality)}
-          />
-        ),
-      )}
+      <View role="radiogroup" style={styles.rows}>
+        {Object.entries(RECORDING_QUALITY_OPTIONS).map(
+          ([quality, option], index) => (
+            <ListRow
+              key={quality}
+              {...option}
+              isFirst={index === 0}
+              isChecked={quality === currentQuality}
+              onPress={() => onClose(quality)}
+            />
+          ),
+        )}
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({rows: {padding: 4}});

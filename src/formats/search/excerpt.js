@@ -44,25 +44,16 @@ export function splitAtMatches(text, terms) {
   return segments;
 }
 
-/** Returns the index of the first line with the most terms, or -1 with none. */
-function findBestLineIndex(foldedLines, terms) {
-  const phrase = terms.join(' ');
-  const candidates = [phrase, ...terms];
-  let bestIndex = -1;
-  let bestCount = 0;
-  for (let index = 0; index < foldedLines.length; index++) {
-    const count = candidates.filter(term =>
-      foldedLines[index].includes(term),
-    ).length;
-    if (count === candidates.length) {
-      return index;
-    }
-    if (count > bestCount) {
-      bestIndex = index;
-      bestCount = count;
+/** Returns the index of the first line with the phrase, or else its longest term. */
+function findLineIndex(foldedText, terms) {
+  const longestFirst = [...terms].sort((a, b) => b.length - a.length);
+  for (const candidate of [terms.join(' '), ...longestFirst]) {
+    const offset = foldedText.indexOf(candidate);
+    if (offset !== -1) {
+      return foldedText.slice(0, offset).split('\n').length - 1;
     }
   }
-  return bestIndex;
+  return -1;
 }
 
 /** Returns the offset in `line` of the first occurrence of any of `terms`. */
@@ -94,7 +85,7 @@ function trimToMatch(line, terms) {
 
 /** Returns the part of the line of `text` that best matches `terms`, or null. */
 export function findExcerpt(text, terms) {
-  const lineIndex = findBestLineIndex(foldText(text).split('\n'), terms);
+  const lineIndex = findLineIndex(foldText(text), terms);
   if (lineIndex === -1) {
     return null;
   }

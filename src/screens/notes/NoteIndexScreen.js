@@ -3,6 +3,8 @@ import Mic from 'lucide-react-native/icons/mic';
 import Plus from 'lucide-react-native/icons/plus';
 import {observer} from 'mobx-react';
 import {useCallback} from 'react';
+import {StyleSheet} from 'react-native';
+import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {IconButton} from '../../components/controls/icon_button';
 import {LargeHeader} from '../../components/layout/large_header';
 import {Screen} from '../../components/layout/screen';
@@ -59,7 +61,15 @@ export const NoteIndexScreen = observer(function NoteIndexScreen() {
   return (
     <Screen header={<NoteIndexHeader />}>
       {isSearchable && <NoteSearch />}
-      {isReady && visibleNotes.length > 0 ? <NoteList /> : <NoteListStatus />}
+      {isReady && visibleNotes.length > 0 ? (
+        <NoteList />
+      ) : (
+        <KeyboardAvoidingView behavior="padding" style={styles.status}>
+          <NoteListStatus />
+        </KeyboardAvoidingView>
+      )}
     </Screen>
   );
 });
+
+const styles = StyleSheet.create({status: {flex: 1}});

@@ -93,7 +93,7 @@ export function OrphanMediaScreen({navigation}) {
         }
       />
       <AppText
-        variant="noteTitle"
+        variant="sheetTitle"
         role="heading"
         isCompact
         style={styles.title}>
@@ -113,6 +113,6 @@ export function OrphanMediaScreen({navigation}) {
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  title: {paddingHorizontal: TEXT_MARGIN, paddingBottom: 4},
+  title: {paddingHorizontal: TEXT_MARGIN, paddingVertical: 4},
   text: {paddingHorizontal: TEXT_MARGIN, paddingBottom: 16},
 });
