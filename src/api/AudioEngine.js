@@ -4,6 +4,8 @@ import {toFileUrl} from '../utils/paths';
 
 // The default is the hardware rate at creation, which is 16 kHz during a call.
 const SAMPLE_RATE = 48000;
+// The library frees the buffers of stopped sources only while it renders.
+const SUSPEND_DELAY_MS = 200;
 
 /**
  * The shared audio context and the system's audio session. One holder at a
@@ -12,6 +14,7 @@ const SAMPLE_RATE = 48000;
 export class AudioEngine {
   context = null;
   holder = null;
+  suspendTimer = null;
   sessionQueue = new KeyedQueue();
 
   constructor({AudioContext, AudioManager}) {
@@ -86,7 +89,7 @@ export class AudioEngine {
       this.releaseHolder(holder);
       throw error;
     }
-    return () => this.releaseHolder(holder);
+    return () => this.releaseHolder(holder, SUSPEND_DELAY_MS);
   }
 
   revokeHolder() {
@@ -98,11 +101,21 @@ export class AudioEngine {
     }
   }
 
-  releaseHolder(holder) {
+  releaseHolder(holder, delayMs = 0) {
     if (this.holder !== holder) {
       return;
     }
     this.holder = null;
+    clearTimeout(this.suspendTimer);
+    // Android runs no timer in the background, where most interruptions happen.
+    if (delayMs === 0) {
+      this.suspendIfIdle();
+    } else {
+      this.suspendTimer = setTimeout(() => this.suspendIfIdle(), delayMs);
+    }
+  }
+
+  suspendIfIdle() {
     this.sessionQueue.run('session', async () => {
       if (!this.isHeld) {
         this.AudioManager.observeAudioInterruptions(false);

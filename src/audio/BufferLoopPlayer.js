@@ -10,12 +10,20 @@ const PROGRESS_INTERVAL_MS = 50;
 // The time that the audio thread gets to receive the sources of a new region.
 const REGION_CHANGE_DELAY_SECONDS = 0.05;
 
+// audio-api gives each source its own copy of the buffer.
+function releaseSource(source) {
+  source.disconnect();
+  source.buffer = null;
+}
+
 /**
  * A LoopPlayer that repeats decoded audio on the audio thread, exact to the
  * frame. Its timer only reports progress.
  */
 export class BufferLoopPlayer {
   sources = [];
+  /** The previous sources, which play until `startTime`. */
+  replacedSources = [];
   region = null;
   startPositionMs = 0;
   /** The context time at `startPositionMs`, or null while paused. */
@@ -63,11 +71,8 @@ export class BufferLoopPlayer {
     clearInterval(this.progressTimer);
     this.startPositionMs = this.getPositionMs();
     this.startTime = null;
-    for (const source of this.sources) {
-      source.stop();
-      source.disconnect();
-    }
-    this.sources = [];
+    this.stopSources(0);
+    this.releaseReplacedSources();
   }
 
   stop() {
@@ -103,10 +108,11 @@ export class BufferLoopPlayer {
     const toSeconds = frameCount => frameCount / context.sampleRate;
     const frame = this.toFrame(wrapPosition(positionMs, region));
     const leadInFrameCount = Math.max(startFrame - frame, 0);
-    this.sources.forEach(source => source.stop(time));
-    this.sources = [];
+    this.stopSources(time);
     if (leadInFrameCount > 0) {
       this.startSource(leadInSource, time, toSeconds(frame));
+    } else if (leadInSource) {
+      releaseSource(leadInSource);
     }
     if (hasLoop) {
       loopSource.loop = true;
@@ -141,7 +147,19 @@ export class BufferLoopPlayer {
     this.sources.push(source);
   }
 
+  stopSources(time) {
+    this.sources.forEach(source => source.stop(time));
+    this.replacedSources.push(...this.sources.splice(0));
+  }
+
+  releaseReplacedSources() {
+    this.replacedSources.splice(0).forEach(releaseSource);
+  }
+
   reportProgress() {
+    if (this.context.currentTime > this.startTime) {
+      this.releaseReplacedSources();
+    }
     const positionMs = this.getPositionMs();
     if (!this.region && positionMs >= this.durationMs) {
       this.pause();

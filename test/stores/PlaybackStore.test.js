@@ -32,6 +32,10 @@ async function startPlayback({
 const startLoop = options =>
   startPlayback({isLoopEnabled: true, metadata: MARKERS, ...options});
 
+function countHeldBuffers({AudioContext}) {
+  return AudioContext.instances[0].sources.filter(({buffer}) => buffer).length;
+}
+
 it('streams a recording and reports its position', async () => {
   const {playbackStore, device} = await startPlayback();
 
@@ -179,10 +183,17 @@ it('releases the decoded audio on stop', async () => {
 
   await playbackStore.stop();
 
-  expect(player).toMatchObject({decodedBuffer: null, sources: []});
-  expect(
-    device.AudioContext.instances[0].sources.map(source => source.output),
-  ).toEqual([null]);
+  expect(player.decodedBuffer).toBeNull();
+  expect(countHeldBuffers(device)).toBe(0);
+});
+
+it('releases the audio of a region that was replaced', async () => {
+  const {recordingStore, recording, device} = await startLoop();
+
+  await recordingStore.setRegion(recording, {startMs: 2000, endMs: 3000});
+  await jest.advanceTimersByTimeAsync(200);
+
+  expect(countHeldBuffers(device)).toBe(1);
 });
 
 it('sounds in the order loop, record, loop', async () => {
