@@ -1,10 +1,12 @@
 import {observer} from 'mobx-react';
-import {useCallback} from 'react';
+import {useCallback, useDeferredValue} from 'react';
 import {View} from 'react-native';
 import {trimTrailingBlankLines} from '../../formats/markdown/line';
 import {blockStyles} from './block_styles';
 import {StaticLine} from './static_line';
 import {useOpenUrl} from './use_open_url';
+
+const FIRST_RENDER_LINE_COUNT = 60;
 
 /** One block in read mode, where links open and checkboxes toggle. */
 export const ReadBlock = observer(function ReadBlock({editor, index}) {
@@ -14,7 +16,9 @@ export const ReadBlock = observer(function ReadBlock({editor, index}) {
     [editor],
   );
   const {firstIndex, lines} = editor.blocks[index];
-  const shownLines = trimTrailingBlankLines(lines);
+  // A long block shows its first lines at once, and the rest in the background.
+  const lineCount = useDeferredValue(Infinity, FIRST_RENDER_LINE_COUNT);
+  const shownLines = trimTrailingBlankLines(lines).slice(0, lineCount);
   return (
     <View style={shownLines.length > 0 ? blockStyles.text : blockStyles.gap}>
       {shownLines.map((line, lineIndex) => (

@@ -3,6 +3,7 @@ import {memo} from 'react';
 import {Text, View} from 'react-native';
 import {toDisplayLine} from '../../formats/markdown/display_lines';
 import {isHeading} from '../../formats/markdown/line';
+import {isPlainRun} from '../../formats/markdown/runs';
 import {linkBareUrls} from '../../formats/web_urls';
 import {TOUCH_TARGET} from '../../theme/metrics';
 import {createStyleHook} from '../../theme/theme_context';
@@ -14,25 +15,36 @@ import {BULLET, CHECKBOX, QUOTE} from './block_styles';
 
 const LINE_HEIGHT = TEXT_STYLES.body.lineHeight;
 
-function RunsText({runs, onOpenUrl, ...textProps}) {
+function StyledRun({run, onOpenUrl}) {
   const styles = useStyles();
+  const {text, isBold, isItalic, url} = run;
+  const linkProps = url &&
+    onOpenUrl && {role: 'link', onPress: () => onOpenUrl(url)};
+  return (
+    <Text
+      style={[
+        isBold && styles.bold,
+        isItalic && styles.italic,
+        url && styles.link,
+      ]}
+      {...linkProps}>
+      {text}
+    </Text>
+  );
+}
+
+function RunsText({runs, onOpenUrl, ...textProps}) {
   const shownRuns = onOpenUrl ? linkBareUrls(runs) : runs;
   return (
     <AppText variant="body" {...textProps}>
       {shownRuns.length === 0 && ' '}
-      {shownRuns.map(({text, isBold, isItalic, url}, index) => (
-        <Text
-          key={index}
-          role={url && onOpenUrl ? 'link' : undefined}
-          onPress={url && onOpenUrl ? () => onOpenUrl(url) : undefined}
-          style={[
-            isBold && styles.bold,
-            isItalic && styles.italic,
-            url && styles.link,
-          ]}>
-          {text}
-        </Text>
-      ))}
+      {shownRuns.map((run, index) =>
+        isPlainRun(run) ? (
+          run.text
+        ) : (
+          <StyledRun key={index} run={run} onOpenUrl={onOpenUrl} />
+        ),
+      )}
     </AppText>
   );
 }

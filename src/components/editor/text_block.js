@@ -45,7 +45,7 @@ export const TextBlock = observer(function TextBlock({
     }
   }
 
-  const focusEnd = () => caret.moveTo(input, input.content.textLength);
+  const focusEnd = () => caret.moveTo(input, input.content.text.length);
 
   function renderContent() {
     if (!isOnlyBlock && !input.content.hasText && caret.input !== input) {

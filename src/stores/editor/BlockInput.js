@@ -6,27 +6,8 @@ import {
 } from '../../formats/editing/positions';
 import {createId} from '../../utils/ids';
 import {BackspaceDetector} from './BackspaceDetector';
+import {CONTINUED_TYPES, getActiveStyles, STYLES} from './input_styles';
 import {InputContent} from './InputContent';
-
-/** Each style's name in an onChangeState event, and the command that toggles it. */
-const STYLES = {
-  heading1: {stateName: 'h1', toggle: view => view.toggleH1()},
-  heading2: {stateName: 'h2', toggle: view => view.toggleH2()},
-  bold: {stateName: 'bold', toggle: view => view.toggleBold()},
-  italic: {stateName: 'italic', toggle: view => view.toggleItalic()},
-  checkbox: {
-    stateName: 'checkboxList',
-    toggle: view => view.toggleCheckboxList(false),
-  },
-  bullet: {
-    stateName: 'unorderedList',
-    toggle: view => view.toggleUnorderedList(),
-  },
-  quote: {stateName: 'blockQuote', toggle: view => view.toggleBlockQuote()},
-  link: {stateName: 'link'},
-};
-
-const CONTINUED_TYPES = ['checkbox', 'bullet', 'quote'];
 
 /**
  * The selection, styles and keys of one text block's input. `listener` is the
@@ -71,9 +52,9 @@ export class BlockInput {
 
   /** The selection as offsets. An input starts with its caret at the end. */
   get selection() {
-    const {lines, textLength} = this.content;
+    const {lines, text} = this.content;
     if (!this.reportedSelection) {
-      const offset = this.requestedOffset ?? textLength;
+      const offset = this.requestedOffset ?? text.length;
       return {start: offset, end: offset};
     }
     const {start, end} = this.reportedSelection;
@@ -163,9 +144,11 @@ export class BlockInput {
     // Android reports the caret after the HTML, and before this answer.
     await this.content.requestHtml();
     const {end} = this.selection;
+    const previousLength = this.content.text.replace(/\n+$/, '').length;
     const loading = this.load(this.content.lines);
     if (this.isFocused) {
-      this.focus(end);
+      // The numbers of a pasted list have become text before the caret.
+      this.focus(end + this.content.text.length - previousLength);
     }
     await loading;
     this.isRemovingMarkup = false;
@@ -196,6 +179,7 @@ export class BlockInput {
     this.isFocused = true;
     this.content.isTouched = true;
     this.listener.caret.handleFocus(this);
+    this.scheduleCheckboxRead();
   }
 
   handleBlur() {
@@ -231,11 +215,10 @@ export class BlockInput {
   }
 
   handleState(state) {
-    this.activeStyles = Object.keys(STYLES).filter(
-      name => state[STYLES[name].stateName].isActive,
-    );
+    const hadStyles = this.activeStyles.length > 0;
+    this.activeStyles = getActiveStyles(state);
     this.content.mayHaveNewStyles ||=
-      this.content.isTouched && this.activeStyles.length > 0;
+      this.content.isTouched && (hadStyles || this.activeStyles.length > 0);
     this.scheduleCheckboxRead();
   }
 
@@ -248,6 +231,8 @@ export class BlockInput {
   }
 
   handleKey(key) {
+    // Backspace can remove a line's style without changing any text.
+    this.listener.scheduleRead(this);
     if (key === 'Enter') {
       if (this.activeStyles.some(name => CONTINUED_TYPES.includes(name))) {
         this.leaveEmptyItem();

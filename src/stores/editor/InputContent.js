@@ -19,7 +19,7 @@ const MAX_SHORT_LENGTH = 1500;
  */
 export class InputContent {
   lines = [];
-  textLength = 0;
+  text = '';
   hasText = false;
   isLong = false;
   viewRef = null;
@@ -79,7 +79,7 @@ export class InputContent {
   /** Replaces the content of the input, and resolves when it has taken it. */
   async load(lines) {
     this.setLines(trimTrailingBlankLines(lines));
-    this.textLength = joinLineTexts(this.lines).length;
+    this.text = joinLineTexts(this.lines);
     this.unreadText = null;
     this.loadCount += 1;
     if (this.view) {
@@ -105,11 +105,11 @@ export class InputContent {
   handleText(text) {
     if (this.isListening && this.isLong) {
       // More than one character at once can be a styled paste.
-      this.mayHaveNewStyles ||= text.length > this.textLength + 1;
+      this.mayHaveNewStyles ||= text.length > this.text.length + 1;
       this.unreadText = text;
     }
     if (this.isTouched) {
-      this.textLength = text.length;
+      this.text = text;
     }
   }
 

@@ -24,7 +24,10 @@ export class TextCommands {
   }
 
   focusEnd() {
-    this.editor.caret.moveTo(this.lastInput, this.lastInput.content.textLength);
+    this.editor.caret.moveTo(
+      this.lastInput,
+      this.lastInput.content.text.length,
+    );
   }
 
   /** Without a caret, a line style starts a new line at the end of the note. */
@@ -49,8 +52,8 @@ export class TextCommands {
   async readLinkTarget() {
     await this.editor.flushEdits();
     const input = this.editor.caret.input ?? this.lastInput;
-    const {lines, textLength, hasText} = input.content;
-    const newLineOffset = hasText ? textLength + 1 : 0;
+    const {lines, text, hasText} = input.content;
+    const newLineOffset = hasText ? text.length + 1 : 0;
     const selection = this.editor.caret.input
       ? input.selection
       : {start: newLineOffset, end: newLineOffset};

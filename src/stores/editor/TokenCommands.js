@@ -53,7 +53,7 @@ export class TokenCommands {
     editor.applyEdit(removeToken(editor.lines, marker));
     if (hasCaret) {
       const {input} = editor.sections[blockIndex];
-      const offset = Math.max(input.content.textLength - lowerLength, 0);
+      const offset = Math.max(input.content.text.length - lowerLength, 0);
       editor.caret.moveTo(input, offset);
     }
   }

@@ -87,6 +87,16 @@ describe('a long block', () => {
     expect(await readAutosavedText()).toBe(`- [x] milk\n${LONG_TEXT}`);
   });
 
+  it('saves a Backspace that removes only the style of a line', async () => {
+    const {readAutosavedText} = await renderEditor(`- [ ] milk\n${LONG_TEXT}`);
+    await actOnInput(0, view => view.select(0));
+    await readAutosavedText();
+
+    await actOnInput(0, view => view.pressBackspace());
+
+    expect(await readAutosavedText()).toBe(`milk\n${LONG_TEXT}`);
+  });
+
   it('undoes typing that has not been saved yet', async () => {
     await renderEditor(`${LONG_TEXT}end`);
     await actOnInput(0, view => view.select());
