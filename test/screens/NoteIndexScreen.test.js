@@ -60,6 +60,15 @@ describe('rows', () => {
     expect(screen.getByText('Yesterday')).toBeOnTheScreen();
   });
 
+  it('say when a note is unreadable', async () => {
+    await renderApp({
+      files: FERRY_FILES,
+      prepareDevice: device => failOperation(device, 'readFile', 'Ferry.md'),
+    });
+
+    expect(queryRow(/^Ferry, Couldn’t read this note/)).toBeOnTheScreen();
+  });
+
   it('say when a note is only in iCloud', async () => {
     await createICloudApp({
       createApp: renderApp,

@@ -6,7 +6,7 @@ import {AppText} from '../controls/app_text';
 /** One line of `text`, with the occurrences of the search `terms` marked. */
 export function HighlightedText({text, terms, ...textProps}) {
   const styles = useStyles();
-  const segments = terms.length > 0 ? splitAtMatches(text, terms) : [{text}];
+  const segments = splitAtMatches(text, terms);
   return (
     <AppText numberOfLines={1} {...textProps}>
       {segments.map((segment, index) =>

@@ -30,11 +30,14 @@ function MediaCount({icon, count}) {
 
 /** Returns the second line of a card: the search match, or the note's start. */
 function usePreviewLine(note, terms) {
-  const {searchStore} = useServices();
+  const {noteStore, searchStore} = useServices();
   const {body} = note;
   const summary = useMemo(() => summarizeBody(body), [body]);
+  if (!note.isIndexed && !note.isDownloaded) {
+    return 'In iCloud. Tap to download.';
+  }
   if (!note.isIndexed) {
-    return note.isDownloaded ? '…' : 'In iCloud. Tap to download.';
+    return noteStore.isIndexComplete ? 'Couldn’t read this note' : 'Loading…';
   }
   return (
     (terms.length > 0 && searchStore.getExcerpt(note, terms)) ||
@@ -48,7 +51,11 @@ function usePreviewLine(note, terms) {
 export const NoteCard = observer(function NoteCard({note, ...touchableProps}) {
   const {directoryPath, terms, today} = useServices().noteListStore;
   const previewLine = usePreviewLine(note, terms);
-  const date = formatRowDate(note.modifiedAt, today);
+  const {modifiedAt} = note;
+  const date = useMemo(
+    () => formatRowDate(modifiedAt, today),
+    [modifiedAt, today],
+  );
   const recordingCount = note.recordingIds.length;
   const tabCount = note.tabIds.length;
   const subdirectoryLabel = note.directoryPath

@@ -1,46 +1,41 @@
-import {foldCharacter, foldText} from './folding';
+import {createOffsetMap, foldText} from './folding';
 
 // A row shows one line, so the first match must be near its start.
 const MAX_LEADING_LENGTH = 18;
 const MAX_TRAILING_LENGTH = 120;
 
-function findOffsets(text, term) {
-  const offsets = [];
-  let offset = text.indexOf(term);
-  while (offset !== -1) {
-    offsets.push(offset);
-    offset = text.indexOf(term, offset + term.length);
-  }
-  return offsets;
+/** Returns the [start, end] of each occurrence of `terms` in `text`, by start. */
+function findMatchRanges(text, terms) {
+  const foldedText = foldText(text);
+  const foldedRanges = [];
+  terms.forEach(term => {
+    let start = foldedText.indexOf(term);
+    while (start !== -1) {
+      foldedRanges.push([start, start + term.length]);
+      start = foldedText.indexOf(term, start + term.length);
+    }
+  });
+  const toOffset = createOffsetMap(text);
+  return foldedRanges
+    .sort((first, second) => first[0] - second[0])
+    .map(range => range.map(toOffset));
 }
 
 /** Splits `text` into [{text, isMatch}] at the occurrences of folded `terms`. */
 export function splitAtMatches(text, terms) {
-  const characters = Array.from(text);
-  const foldedCharacters = characters.map(foldCharacter);
-  const foldedText = foldedCharacters.join('');
-  const matchFlags = new Array(foldedText.length).fill(false);
-  for (const term of terms) {
-    for (const offset of findOffsets(foldedText, term)) {
-      matchFlags.fill(true, offset, offset + term.length);
+  const segments = [];
+  let offset = 0;
+  function addSegment(end, isMatch) {
+    if (end > offset) {
+      segments.push({text: text.slice(offset, end), isMatch});
+      offset = end;
     }
   }
-
-  const segments = [];
-  let foldedOffset = 0;
-  characters.forEach((character, index) => {
-    const {length} = foldedCharacters[index];
-    const lastSegment = segments.at(-1);
-    // An accent or apostrophe folds to nothing, and stays with its letter.
-    const isMatch =
-      length === 0 ? Boolean(lastSegment?.isMatch) : matchFlags[foldedOffset];
-    if (lastSegment?.isMatch === isMatch) {
-      lastSegment.text += character;
-    } else {
-      segments.push({text: character, isMatch});
-    }
-    foldedOffset += length;
+  findMatchRanges(text, terms).forEach(([start, end]) => {
+    addSegment(start, false);
+    addSegment(end, true);
   });
+  addSegment(text.length, false);
   return segments;
 }
 
@@ -56,21 +51,8 @@ function findLineIndex(foldedText, terms) {
   return -1;
 }
 
-/** Returns the offset in `line` of the first occurrence of any of `terms`. */
-function findFirstMatchOffset(line, terms) {
-  const foldedLine = foldText(line);
-  const foldedOffset = Math.min(
-    ...terms.map(term => foldedLine.indexOf(term)).filter(index => index >= 0),
-  );
-  let offset = 0;
-  for (let foldedLength = 0; foldedLength < foldedOffset; offset++) {
-    foldedLength += foldCharacter(line[offset]).length;
-  }
-  return offset;
-}
-
 function trimToMatch(line, terms) {
-  const matchOffset = findFirstMatchOffset(line, terms);
+  const [[matchOffset]] = findMatchRanges(line, terms);
   const head = line.slice(0, matchOffset);
   const tail = line.slice(matchOffset, matchOffset + MAX_TRAILING_LENGTH);
   if (head.length <= MAX_LEADING_LENGTH) {

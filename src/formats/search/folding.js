@@ -15,7 +15,7 @@ const foldedCharacters = new Map([
   ...Object.entries({ß: 'ss', ς: 'σ', '♭': 'b', '♯': '#'}),
 ]);
 
-function foldLowerCaseCharacter(character) {
+function foldCharacter(character) {
   if (!foldedCharacters.has(character)) {
     foldedCharacters.set(
       character,
@@ -25,12 +25,23 @@ function foldLowerCaseCharacter(character) {
   return foldedCharacters.get(character);
 }
 
-export function foldCharacter(character) {
-  return foldLowerCaseCharacter(character.toLowerCase());
+export function foldText(text) {
+  return text.toLowerCase().replace(FOLDABLE_PATTERN, foldCharacter);
 }
 
-export function foldText(text) {
-  return text.toLowerCase().replace(FOLDABLE_PATTERN, foldLowerCaseCharacter);
+/** Returns a function from an offset in foldText(`text`) to one in `text`. */
+export function createOffsetMap(text) {
+  if (text.search(FOLDABLE_PATTERN) === -1) {
+    return foldedOffset => foldedOffset;
+  }
+  const offsets = [];
+  for (let offset = 0; offset < text.length; offset++) {
+    const {length} = foldCharacter(text[offset].toLowerCase());
+    for (let count = 0; count < length; count++) {
+      offsets.push(offset);
+    }
+  }
+  return foldedOffset => offsets[foldedOffset] ?? text.length;
 }
 
 /** Returns the distinct folded words of `text`, in order. */

@@ -26,7 +26,7 @@ const DirectoryTree = observer(function DirectoryTree({onSelect}) {
   const backgroundColor = useColors().surface;
   const footnote =
     directories.length > 1
-      ? 'Touch and hold a folder to rename, delete or add to it.'
+      ? 'Touch and hold a folder to rename or delete it, or to add a folder inside it.'
       : 'No folders yet. Tap the folder button to add one for a record, a band or your lists.';
   return (
     <ScrollView contentContainerStyle={styles.content}>

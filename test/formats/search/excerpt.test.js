@@ -4,7 +4,8 @@ import {extractTerms} from '../../../src/formats/search/folding';
 function markMatches(text, query) {
   return splitAtMatches(text, extractTerms(query))
     .map(segment => (segment.isMatch ? `[${segment.text}]` : segment.text))
-    .join('');
+    .join('')
+    .replaceAll('][', '');
 }
 
 describe('splitAtMatches', () => {
