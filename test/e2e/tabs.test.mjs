@@ -47,8 +47,16 @@ function waitUntilInGrid(page, locator) {
 }
 
 test('acceptance 8: fret 3 is saved and 25 is rejected', async testContext => {
-  const {page, documents} = await openApp(testContext, {files: {'ferry.md': 'line one\n'}});
-  await pressButtons(page, /^ferry/, 'Insert tab', /^String 6, column 1,/, 'Digit 3');
+  const {page, documents} = await openApp(testContext, {
+    files: {'ferry.md': 'line one\n'},
+  });
+  await pressButtons(
+    page,
+    /^ferry/,
+    'Insert tab',
+    /^String 6, column 1,/,
+    'Digit 3',
+  );
 
   // A stopped clock keeps both digits within their timeout on a busy machine.
   await page.clock.setFixedTime(Date.now());
@@ -87,21 +95,42 @@ test('a tuning with fewer strings asks before it drops frets', async testContext
   await page.getByText('This removes 8 frets').waitFor();
   await pressButtons(page, 'Change tuning');
 
-  await waitUntil(() => assert.deepEqual(readTab(documents).columns[1].frets, [null, null, null, 1]));
+  await waitUntil(() =>
+    assert.deepEqual(readTab(documents).columns[1].frets, [
+      null,
+      null,
+      null,
+      1,
+    ]),
+  );
 });
 
 test('a custom tuning is saved', async testContext => {
   const {page, documents} = await openSavedTab(testContext);
 
-  await pressButtons(page, /^Tuning/, /^Custom/, /^Lower string 1/, 'Add low string', 'Save');
+  await pressButtons(
+    page,
+    /^Tuning/,
+    /^Custom/,
+    /^Lower string 1/,
+    'Add low string',
+    'Save',
+  );
 
-  await waitUntil(() => assert.equal(readTab(documents).tuning.join(' '), 'Eb4 B3 G3 D3 A2 E2 B1'));
+  await waitUntil(() =>
+    assert.equal(readTab(documents).tuning.join(' '), 'Eb4 B3 G3 D3 A2 E2 B1'),
+  );
 });
 
 test('the grid scrolls to a selection in a new row', async testContext => {
   const {page} = await openSavedTab(testContext);
 
-  await pressButtons(page, /^String 6, column 8,/, ...Array(5).fill('Copy bar'), 'Next column');
+  await pressButtons(
+    page,
+    /^String 6, column 8,/,
+    ...Array(5).fill('Copy bar'),
+    'Next column',
+  );
 
   await waitUntilInGrid(page, page.getByLabel(/^String 6, column 49,/));
 });
