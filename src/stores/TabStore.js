@@ -1,4 +1,4 @@
-import {createEmptyTab, getTabDisplayName} from '../formats/tab';
+import {createEmptyTab} from '../formats/tab';
 import {getUserMessage} from '../utils/errors';
 import {TabDocument} from './models/TabDocument';
 import {TabRecord} from './models/TabRecord';
@@ -184,14 +184,12 @@ export class TabStore {
   }
 
   updateSaveBanner() {
-    const [tabDocument] = this.failedDocuments;
-    if (!tabDocument) {
+    if (this.failedDocuments.size === 0) {
       this.messageStore.clearBanner(SAVE_BANNER_KEY);
       return;
     }
-    const name = getTabDisplayName(tabDocument.draft.fields);
     this.messageStore.setBanner(SAVE_BANNER_KEY, {
-      text: `Couldn’t save “${name}”. Your changes are kept while Riffleaf stays open.`,
+      text: 'Couldn’t save your tab. Keep Riffleaf open so it can retry.',
       actions: [{label: 'Retry', onPress: () => this.saveAll()}],
     });
   }

@@ -109,7 +109,7 @@ describe('a failed save', () => {
     const {messageStore, files} = await closeWithFailedSave();
 
     expect(messageStore.banners.get('tab-save').text).toContain(
-      'Couldn’t save “Intro riff”',
+      'Couldn’t save your tab',
     );
     expect(files.readText(TAB_PATH)).toBe(buildTabText());
   });

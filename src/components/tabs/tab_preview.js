@@ -40,7 +40,7 @@ export const TabPreview = memo(function TabPreview({tab, isExpanded}) {
   if (columns.length === 0) {
     return (
       <AppText variant="secondary" color="textSecondary">
-        No notes yet. Tap to write the riff.
+        Nothing here yet. Tap to write the riff.
       </AppText>
     );
   }
