@@ -2,7 +2,7 @@ import {parseTabJson, serializeTabJson} from '../formats/tab_json';
 import {getTabPath} from '../formats/tokens';
 import {AppError, getUserMessage} from '../utils/errors';
 import {createId} from '../utils/ids';
-import {getByteLength} from '../utils/utf8';
+import {isUtf8Text} from '../utils/utf8';
 
 const MAX_FILE_BYTES = 2 * 1024 * 1024;
 
@@ -113,7 +113,7 @@ export class TabFiles {
       );
     }
     const text = await this.storageRoot.readText(path);
-    if (text.includes('\0') || getByteLength(text) !== size) {
+    if (!isUtf8Text(text, size)) {
       throw new AppError(
         `the file at path ${path} must be UTF-8`,
         'This file isn’t saved as UTF-8.',
