@@ -1,3 +1,4 @@
+import {Buffer} from 'react-zlib-js/buffer';
 import {AppError} from '../utils/errors';
 import {
   findBox,
@@ -54,11 +55,21 @@ function toMs(duration, {timescale}) {
   return (duration * 1000) / timescale;
 }
 
+function findTags(movie, path) {
+  // 'meta' has a version and flags before its children.
+  return findBoxes(movie, 'udta/meta').flatMap(meta =>
+    findBoxes(meta.subarray(4), `ilst/${path}`),
+  );
+}
+
+function parseTitle(movie) {
+  const [data] = findTags(movie, '©nam/data');
+  return data && Buffer.from(data.subarray(8)).toString('utf8');
+}
+
 /** Returns the frame count without encoder padding from Apple's tag, or 0. */
 function parseGaplessFrameCount(movie) {
-  // 'meta' has a version and flags before its children.
-  const tag = findBoxes(movie, 'udta/meta')
-    .flatMap(meta => findBoxes(meta.subarray(4), 'ilst/----'))
+  const tag = findTags(movie, '----')
     .map(item => readAscii(item.subarray(0, GAPLESS_TAG_SIZE)))
     .find(text => text.includes('iTunSMPB'));
   const match = tag?.match(/(?: [0-9A-F]{8}){3} ([0-9A-F]{16})/i);
@@ -133,13 +144,14 @@ function parseMetadata(boxes) {
     durationMs: parseDurationMs(boxes, media),
     sampleRate: toDataView(sampleDescription).getUint16(40),
     hasUndeclaredDelay: isAac && !isDelayDeclared,
+    title: parseTitle(boxes.movie),
   };
 }
 
 /**
- * Resolves to {durationMs, sampleRate, hasUndeclaredDelay} without reading the
- * audio data. `durationMs` is exact to the frame, so it can be fractional. With
- * `hasUndeclaredDelay`, a decoder returns the encoder's leading silence too.
+ * Resolves to {durationMs, sampleRate, hasUndeclaredDelay, title} without reading
+ * the audio data. `durationMs` is exact to the frame, so it can be fractional.
+ * With `hasUndeclaredDelay`, a decoder returns the encoder's leading silence too.
  *
  * @param file {size, readBytes(position, length)}
  */

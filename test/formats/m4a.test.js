@@ -12,6 +12,10 @@ function readHeader(bytes, onRead) {
   });
 }
 
+function buildUserData(tag) {
+  return buildBox('udta', buildBox('meta', [0], buildBox('ilst', tag)));
+}
+
 it('reads the duration of an AAC file without its encoder padding', async () => {
   const bytes = readFileSync(require.resolve('../fixtures/audio/tone_aac.m4a'));
 
@@ -53,13 +57,16 @@ it("takes the frame count from Apple's gapless tag", async () => {
       ' 00000000 00000840 00000040 000000000000BB80 00000000',
     ),
   );
-  const userData = buildBox(
-    'udta',
-    buildBox('meta', [0], buildBox('ilst', tag)),
-  );
-  const bytes = buildM4a({durationMs: 1045, movieBoxes: [userData]});
+  const bytes = buildM4a({durationMs: 1045, movieBoxes: [buildUserData(tag)]});
 
   expect((await readHeader(bytes)).durationMs).toBe(1000);
+});
+
+it('reads the title', async () => {
+  const tag = buildBox('©nam', buildBox('data', [1, 0], 'Café riff'));
+  const bytes = buildM4a({durationMs: 1000, movieBoxes: [buildUserData(tag)]});
+
+  expect((await readHeader(bytes)).title).toBe('Café riff');
 });
 
 it('adds up the fragments of a fragmented file', async () => {

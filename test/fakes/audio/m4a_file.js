@@ -15,7 +15,7 @@ export function buildBox(type, ...parts) {
       Array.isArray(part) ? encodeWords(...part) : Buffer.from(part),
     ),
   );
-  const header = [encodeWords(payload.length + 8), Buffer.from(type)];
+  const header = [encodeWords(payload.length + 8), Buffer.from(type, 'latin1')];
   return Buffer.concat([...header, payload]);
 }
 
