@@ -1,4 +1,4 @@
-import {Buffer} from 'react-zlib-js/buffer';
+import Buffer from 'react-zlib-js/buffer';
 import {AppError} from '../utils/errors';
 import {
   findBox,
