@@ -1,3 +1,4 @@
+import {autorun} from 'mobx';
 import {createTestApp} from '../support/create_test_app';
 import {
   createAppWithOpenNote,
@@ -35,6 +36,17 @@ describe('moveNote', () => {
 
     expect(files.listPaths()).toEqual(['Songs/ferry.md']);
     expect(files.readText('Songs/ferry.md')).toMatch(/later$/);
+  });
+
+  it('does not notify the observers of another note’s title', async () => {
+    const app = await createTestApp({files: {'a.md': '', 'b.md': ''}});
+    const otherNote = findNote(app, 'b.md');
+    const titles = [];
+    autorun(() => titles.push(otherNote.title));
+
+    await app.noteStore.moveNote(findNote(app, 'a.md'), 'Songs');
+
+    expect(titles).toEqual(['b']);
   });
 
   it('numbers the title when the name is taken', async () => {

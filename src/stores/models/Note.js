@@ -4,10 +4,6 @@ import {getBaseName, getParentPath} from '../../utils/paths';
 
 const EMPTY_LIST = [];
 
-// `path` and `isDownloaded` rarely change and are read for all notes at once.
-// One shared atom keeps those readers from rerunning after every save.
-const locationAtom = createAtom('Note.location');
-
 let noteCount = 0;
 
 /**
@@ -15,10 +11,15 @@ let noteCount = 0;
  * state is two immutable objects, each behind one MobX atom.
  */
 export class Note {
-  /** `entry` is {path, size, modifiedAt, createdAt, isDownloaded}. */
-  constructor(entry) {
+  /**
+   * `entry` is {path, size, modifiedAt, createdAt, isDownloaded}. All notes share
+   * `locationAtom`, for `path` and `isDownloaded`: these rarely change and are
+   * read for all notes at once, by observers that must not rerun after a save.
+   */
+  constructor(entry, locationAtom) {
     noteCount += 1;
     this.key = `note-${noteCount}`;
+    this.locationAtom = locationAtom;
     this.currentEntry = entry;
     this.entryAtom = createAtom('Note.entry');
     this.currentContent = null;
@@ -37,7 +38,7 @@ export class Note {
   }
 
   get path() {
-    locationAtom.reportObserved();
+    this.locationAtom.reportObserved();
     return this.currentEntry.path;
   }
 
@@ -46,7 +47,8 @@ export class Note {
   }
 
   get fileName() {
-    return getBaseName(this.path);
+    // Through `entry`, so that renaming one note does not invalidate every title.
+    return getBaseName(this.entry.path);
   }
 
   get modifiedAt() {
@@ -54,7 +56,7 @@ export class Note {
   }
 
   get isDownloaded() {
-    locationAtom.reportObserved();
+    this.locationAtom.reportObserved();
     return this.currentEntry.isDownloaded;
   }
 
@@ -101,7 +103,7 @@ export class Note {
     this.currentEntry = {...this.currentEntry, ...changes};
     this.entryAtom.reportChanged();
     if (this.path !== path || this.isDownloaded !== isDownloaded) {
-      locationAtom.reportChanged();
+      this.locationAtom.reportChanged();
     }
   }
 

@@ -1,6 +1,7 @@
 import {
   action,
   computed,
+  createAtom,
   makeObservable,
   observableRef,
   runInAction,
@@ -38,6 +39,7 @@ export class NoteIndex {
   listing = null;
   /** The open notes, which keep their identity while their file is away. */
   retainedNotes = new Set();
+  locationAtom = createAtom('NoteIndex.locations');
 
   constructor({storageRoot, noteFiles, mediaIndex}) {
     this.mediaIndex = mediaIndex;
@@ -157,7 +159,7 @@ export class NoteIndex {
     entries.sort((first, second) => second.modifiedAt - first.modifiedAt);
     const notes = entries.map(entry => {
       const knownNote = knownNotes.get(entry.path);
-      const note = knownNote ?? new Note(entry);
+      const note = knownNote ?? new Note(entry, this.locationAtom);
       const hasChanged = knownNote && hasFileChanged(note.entry, entry);
       if (hasChanged) {
         note.updateEntry(entry);
@@ -204,7 +206,10 @@ export class NoteIndex {
 
   /** Adds the note for a file that NoteFiles.write created at `path`. */
   recordCreation(path, file) {
-    const note = new Note({path, createdAt: file.modifiedAt});
+    const note = new Note(
+      {path, createdAt: file.modifiedAt},
+      this.locationAtom,
+    );
     runInAction(() => {
       this.forgetPath(path);
       this.recordWrite(note, file);
