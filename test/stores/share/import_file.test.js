@@ -1,5 +1,6 @@
 import {ProgressTask} from '../../../src/stores/models/ProgressTask';
 import {toFileUrl} from '../../../src/utils/paths';
+import {buildBox, buildM4a} from '../../fakes/audio/m4a_file';
 import {createTestApp} from '../../support/create_test_app';
 import {
   AUDIO_PATH,
@@ -89,6 +90,19 @@ describe('a picked file', () => {
     expect(app.files.readBytes(`media/${note.recordingIds[0]}.m4a`)).toEqual(
       SONG_FILES[AUDIO_PATH],
     );
+  });
+
+  it('titles a Voice Memo after its title tag', async () => {
+    const tag = buildBox('©nam', buildBox('data', [1, 0], 'Kitchen take'));
+    const userData = buildBox(
+      'udta',
+      buildBox('meta', [0], buildBox('ilst', tag)),
+    );
+    const memo = buildM4a({durationMs: 1000, movieBoxes: [userData]});
+
+    const {notes} = await importContent(await createTestApp(), memo);
+
+    expect(notes[0].title).toBe('Kitchen take');
   });
 
   it('reuses an identical recording', async () => {
