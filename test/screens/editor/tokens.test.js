@@ -15,7 +15,7 @@ import {
 } from '../../support/render_editor';
 
 const AUDIO_PATH = `media/${TOKEN.id}.m4a`;
-const AUDIO_FILES = {[AUDIO_PATH]: buildM4a({durationMs: 3000})};
+const AUDIO_FILES = {[AUDIO_PATH]: buildM4a({durationMs: 500})};
 const BACKSPACE_PAUSE_MS = 200;
 
 function renderWithRecording(body, files) {
