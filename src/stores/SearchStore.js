@@ -22,6 +22,7 @@ export class SearchStore {
   /** Maps a note to {id, text, stopObserving}, with its id in `index`. */
   records = new Map();
   recordsAtom = createAtom('SearchStore.records');
+  idsByNoteList = new WeakMap();
   pendingNotes = new Set();
   isBatchScheduled = false;
 
@@ -46,9 +47,10 @@ export class SearchStore {
     if (terms.length === 0) {
       return notes;
     }
-    const records = this.getObservedRecords();
-    const isMatch = this.index.createMatcher(terms);
-    return notes.filter(note => isMatch(records.get(note)?.id));
+    const ids = this.getTextIds(notes);
+    const matchCounts = this.index.countMatches(terms);
+    const termCount = terms.length;
+    return notes.filter((note, index) => matchCounts[ids[index]] === termCount);
   }
 
   /** Returns the line or media name of `note` that matches best, or null. */
@@ -61,6 +63,16 @@ export class SearchStore {
     return note.tokens
       .map(token => this.mediaStore.getMediaName(token))
       .filter(Boolean);
+  }
+
+  /** Caches the ids, since every keystroke searches the same array of notes. */
+  getTextIds(notes) {
+    const records = this.getObservedRecords();
+    if (!this.idsByNoteList.has(notes)) {
+      const ids = notes.map(note => records.get(note)?.id);
+      this.idsByNoteList.set(notes, ids);
+    }
+    return this.idsByNoteList.get(notes);
   }
 
   /** Makes the calling observer rerun after each batch. */
@@ -102,6 +114,7 @@ export class SearchStore {
         break;
       }
     }
+    this.idsByNoteList = new WeakMap();
     this.recordsAtom.reportChanged();
     this.isBatchScheduled = false;
     this.scheduleBatch();

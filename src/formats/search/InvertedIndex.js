@@ -46,8 +46,8 @@ export class InvertedIndex {
     }
   }
 
-  /** Returns a predicate: does the text with a live id contain all `terms`? */
-  createMatcher(terms) {
+  /** Returns, by id, how many of `terms` a text has before the first it lacks. */
+  countMatches(terms) {
     const matchCounts = new Uint32Array(this.nextId);
     terms.forEach((term, termIndex) => {
       this.findEntries(term).forEach(({ids}) => {
@@ -58,7 +58,7 @@ export class InvertedIndex {
         }
       });
     });
-    return id => matchCounts[id] === terms.length;
+    return matchCounts;
   }
 
   /** Returns the gram that equals `term`, or the words that contain it. */

@@ -16,7 +16,9 @@ it('matches exactly the texts in which a scan finds every term', () => {
         const index = new InvertedIndex();
         const ids = texts.map(words => index.addText(words));
 
-        expect(ids.map(index.createMatcher(terms))).toEqual(
+        const matchCounts = index.countMatches(terms);
+
+        expect(ids.map(id => matchCounts[id] === terms.length)).toEqual(
           texts.map(words =>
             terms.every(term => words.join(' ').includes(term)),
           ),
@@ -35,7 +37,7 @@ describe('after one text was replaced 3,000 times', () => {
   }
 
   it('still matches the other text', () => {
-    expect(index.createMatcher(['harb', 'ur'])(keptId)).toBe(true);
+    expect(index.countMatches(['harb', 'ur'])[keptId]).toBe(2);
   });
 
   it('has released most of the removed ids', () => {
