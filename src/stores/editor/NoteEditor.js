@@ -113,6 +113,9 @@ export class NoteEditor {
   }
 
   async finishEditing() {
+    // The answer follows any keystroke that is still on its way, and includes
+    // text that iOS is still composing.
+    await this.caret.input?.content.requestHtml();
     await this.flushEdits();
     this.caret.release();
   }
