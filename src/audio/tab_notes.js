@@ -59,7 +59,7 @@ function getPitchCurve({technique, fret, nextFret, columnSeconds}) {
  * and `pitchCurve` lists {seconds, semitones} relative to the note.
  */
 export function getCellNote({fields, columns}, {columnIndex, stringIndex}) {
-  const {frets, technique} = columns[columnIndex];
+  const {frets, technique} = columns.at(columnIndex);
   const fret = frets[stringIndex];
   if (fret === null) {
     return null;
@@ -69,7 +69,7 @@ export function getCellNote({fields, columns}, {columnIndex, stringIndex}) {
   }
   const previousTechnique =
     columnIndex > 0
-      ? getCellTechnique(columns[columnIndex - 1], stringIndex)
+      ? getCellTechnique(columns.at(columnIndex - 1), stringIndex)
       : undefined;
   const isLast = columnIndex === columns.length - 1;
   return {
@@ -79,7 +79,7 @@ export function getCellNote({fields, columns}, {columnIndex, stringIndex}) {
     pitchCurve: getPitchCurve({
       technique,
       fret,
-      nextFret: isLast ? null : columns[columnIndex + 1].frets[stringIndex],
+      nextFret: isLast ? null : columns.at(columnIndex + 1).frets[stringIndex],
       columnSeconds: getColumnSeconds(fields.tempoBpm),
     }),
   };

@@ -1,5 +1,6 @@
 // A tab is {name, tuning, tempoBpm, capo, columns}, and a column is
 // {frets, technique, barLine}. A column is never mutated: an edit replaces it.
+// findBarRange and countUsedColumns also accept a draft's WrappedColumns.
 
 export const MAX_FRET = 24;
 export const MUTED_FRET = 'x';
@@ -72,11 +73,11 @@ export function getCellTechnique(column, stringIndex) {
 /** Returns the bar around `columnIndex` as {start, end}, with `end` exclusive. */
 export function findBarRange(columns, columnIndex) {
   let start = columnIndex;
-  while (start > 0 && !columns[start - 1].barLine) {
+  while (start > 0 && !columns.at(start - 1).barLine) {
     start -= 1;
   }
   let end = columnIndex + 1;
-  while (end < columns.length && !columns[end - 1].barLine) {
+  while (end < columns.length && !columns.at(end - 1).barLine) {
     end += 1;
   }
   return {start, end};
@@ -85,7 +86,7 @@ export function findBarRange(columns, columnIndex) {
 /** Counts the columns up to the end of the last bar that has a fret. */
 export function countUsedColumns(columns) {
   let lastIndex = columns.length - 1;
-  while (lastIndex >= 0 && isColumnEmpty(columns[lastIndex])) {
+  while (lastIndex >= 0 && isColumnEmpty(columns.at(lastIndex))) {
     lastIndex -= 1;
   }
   return lastIndex < 0 ? 0 : findBarRange(columns, lastIndex).end;

@@ -19,7 +19,14 @@ function getFontSize(fret, technique, columnWidth) {
   return Math.min(TEXT_STYLES.fret.fontSize, Math.floor(fittingSize));
 }
 
-function CellContent({column, stringIndex, isSelected, isSounding, metrics}) {
+// Memoized, since an added or removed column changes only the later cells' labels.
+const CellContent = memo(function CellContent({
+  column,
+  stringIndex,
+  isSelected,
+  isSounding,
+  metrics,
+}) {
   const styles = useStyles();
   const fret = column.frets[stringIndex];
   // A technique pressed before any fret shows in the selection.
@@ -55,7 +62,7 @@ function CellContent({column, stringIndex, isSelected, isSounding, metrics}) {
       />
     </View>
   );
-}
+});
 
 /** One column of the editor's grid. `selectedStringIndex` is null if it has no selection. */
 export const GridColumn = memo(function GridColumn({

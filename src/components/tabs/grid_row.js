@@ -7,13 +7,16 @@ import {GridColumn} from './grid_column';
 import {TabStaff} from './tab_staff';
 
 /** Derives the parts of the state inside one row, so other rows do not redraw. */
-function deriveRowState({draft, player, start, end}) {
-  const isInRow = index => index !== null && index >= start && index < end;
+function deriveRowState({draft, player, rowIndex}) {
+  // A row that an edit removed is evaluated once more before it unmounts.
+  const getRow = () => draft.columns.rows[rowIndex];
+  const isInRow = columnIndex =>
+    columnIndex !== null &&
+    draft.columns.findRowIndex(columnIndex) === rowIndex;
   return {
     tuning: computed(() => draft.fields.tuning),
-    columns: computed(() => draft.columns.slice(start, end), {
-      equals: compareShallow,
-    }),
+    start: computed(() => getRow()?.start),
+    columns: computed(() => getRow()?.columns ?? [], {equals: compareShallow}),
     selection: computed(() =>
       isInRow(draft.selection.columnIndex) ? draft.selection : null,
     ),
@@ -23,18 +26,18 @@ function deriveRowState({draft, player, start, end}) {
   };
 }
 
-/** The columns of `draft` from `start` up to `end`, as one row of the grid. */
+/** One row of the editor's grid. */
 export const GridRow = observer(function GridRow({
   draft,
   player,
-  start,
-  end,
+  rowIndex,
   metrics,
 }) {
   const state = useMemo(
-    () => deriveRowState({draft, player, start, end}),
-    [draft, player, start, end],
+    () => deriveRowState({draft, player, rowIndex}),
+    [draft, player, rowIndex],
   );
+  const start = state.start.get();
   const selection = state.selection.get();
   const playheadIndex = state.playheadIndex.get();
   return (

@@ -1,6 +1,7 @@
+import {computed} from 'mobx';
 import {observer} from 'mobx-react';
 import {useMemo, useState} from 'react';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {StyleSheet, View, VirtualizedList} from 'react-native';
 import {CARD_MARGIN} from '../../theme/metrics';
 import {Card} from '../layout/card';
 import {getGridMetrics} from './grid_metrics';
@@ -8,18 +9,21 @@ import {GridRow} from './grid_row';
 import {useGridScroll} from './use_grid_scroll';
 
 const RowList = observer(function RowList({draft, player, width, height}) {
-  const stringCount = draft.fields.tuning.length;
+  const stringCount = computed(() => draft.fields.tuning.length).get();
+  const rowCount = computed(() => draft.columns.rows.length).get();
   const metrics = useMemo(
     () => getGridMetrics({width, height, stringCount}),
     [width, height, stringCount],
   );
   return (
-    <FlatList
+    <VirtualizedList
       {...useGridScroll({draft, player, metrics})}
-      data={draft.rows}
+      data={rowCount}
+      getItemCount={count => count}
+      getItem={(count, rowIndex) => rowIndex}
       extraData={metrics}
-      keyExtractor={(row, index) => String(index)}
-      getItemLayout={(rows, index) => ({
+      keyExtractor={String}
+      getItemLayout={(count, index) => ({
         index,
         length: metrics.rowHeight,
         offset: index * metrics.rowHeight,
@@ -28,12 +32,11 @@ const RowList = observer(function RowList({draft, player, width, height}) {
       maxToRenderPerBatch={2}
       windowSize={3}
       keyboardDismissMode="on-drag"
-      renderItem={({item}) => (
+      renderItem={({index}) => (
         <GridRow
           draft={draft}
           player={player}
-          start={item.start}
-          end={item.end}
+          rowIndex={index}
           metrics={metrics}
         />
       )}

@@ -20,7 +20,7 @@ export function useGridScroll({draft, player, metrics}) {
       const offset = getRevealOffset({
         metrics,
         offset: offsetRef.current,
-        rowIndex: draft.rows.findIndex(row => columnIndex < row.end),
+        rowIndex: draft.columns.findRowIndex(columnIndex),
         stringIndex,
       });
       const distance = Math.abs(offset - offsetRef.current);

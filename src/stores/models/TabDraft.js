@@ -1,30 +1,15 @@
-import {
-  action,
-  makeObservable,
-  observable,
-  observableRef,
-  observableShallow,
-} from 'mobx';
-import {COLUMNS_PER_BAR, createEmptyBar, wrapColumns} from '../../formats/tab';
-
-function hasSameBarLines(first, second) {
-  return (
-    first.length === second.length &&
-    first.every((column, index) => column.barLine === second[index].barLine)
-  );
-}
+import {action, makeObservable, observableRef, observableShallow} from 'mobx';
+import {createEmptyBar} from '../../formats/tab';
+import {WrappedColumns} from './WrappedColumns';
 
 /**
  * A tab being edited, with its selection and undo history. A change records
- * only the columns that it replaces, so its cost is independent of the length
- * of the tab unless it moves a bar line.
+ * only the columns that it replaces.
  */
 export class TabDraft {
   /** Every key of the tab except `columns`. */
   fields = null;
-  columns = observable.array([], {deep: false});
-  /** The rows of the grid, as {start, end} ranges of `columns`. */
-  rows = [];
+  columns = null;
   selection = {columnIndex: 0, stringIndex: 0};
   undoStack = [];
   redoStack = [];
@@ -35,7 +20,7 @@ export class TabDraft {
     this.onEdit = onEdit;
     makeObservable(this, {
       fields: observableRef,
-      rows: observableRef,
+      columns: observableRef,
       selection: observableRef,
       undoStack: observableShallow,
       redoStack: observableShallow,
@@ -52,10 +37,9 @@ export class TabDraft {
   /** Replaces the content with `tab` and clears the history. */
   reset({columns, ...fields}) {
     this.fields = fields;
-    this.columns.replace(
+    this.columns = new WrappedColumns(
       columns.length > 0 ? columns : createEmptyBar(fields.tuning.length),
     );
-    this.rows = wrapColumns(this.columns.slice(), COLUMNS_PER_BAR);
     this.undoStack = [];
     this.redoStack = [];
     this.revision += 1;
@@ -67,7 +51,7 @@ export class TabDraft {
   }
 
   get selectedColumn() {
-    return this.columns[this.selection.columnIndex];
+    return this.columns.at(this.selection.columnIndex);
   }
 
   /** Selects the given cell, or the nearest one that exists. */
@@ -135,14 +119,8 @@ export class TabDraft {
 
   applyState(start, oldState, newState) {
     this.fields = newState.fields;
-    this.columns.spliceWithArray(
-      start,
-      oldState.columns.length,
-      newState.columns,
-    );
-    if (!hasSameBarLines(oldState.columns, newState.columns)) {
-      this.rows = wrapColumns(this.columns.slice(), COLUMNS_PER_BAR);
-    }
+    const end = start + oldState.columns.length;
+    this.columns.replaceRange(start, end, newState.columns);
     this.select(newState.selection);
     this.revision += 1;
     this.onEdit();

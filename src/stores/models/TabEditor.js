@@ -167,7 +167,7 @@ export class TabEditor {
     const index = selection.columnIndex;
     const previousColumns =
       selectedColumn.barLine && index > 0
-        ? [{...columns[index - 1], barLine: true}]
+        ? [{...columns.at(index - 1), barLine: true}]
         : [];
     this.draft.commit({
       start: index - previousColumns.length,

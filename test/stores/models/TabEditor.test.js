@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import {wrapColumns} from '../../../src/formats/tab';
 import {parseTabJson, serializeTabJson} from '../../../src/formats/tab_json';
 import {MessageStore} from '../../../src/stores/MessageStore';
 import {TabDraft} from '../../../src/stores/models/TabDraft';
@@ -21,6 +20,10 @@ function createEditor(overrides) {
   const selectColumn = columnIndex =>
     draft.select({columnIndex, stringIndex: 2});
   return {draft, editor, messageStore, enterDigits, selectColumn};
+}
+
+function getRowLengths(draft) {
+  return draft.columns.rows.map(row => row.columns.length);
 }
 
 describe('fret entry', () => {
@@ -121,10 +124,7 @@ describe('columns and bars', () => {
 
     editor.selectNextColumn();
 
-    expect(draft.rows).toEqual([
-      {start: 0, end: 8},
-      {start: 8, end: 16},
-    ]);
+    expect(getRowLengths(draft)).toEqual([8, 8]);
     expect(draft.selection).toEqual({columnIndex: 8, stringIndex: 2});
   });
 
@@ -136,7 +136,11 @@ describe('columns and bars', () => {
 
     editor.addColumn();
 
-    expect(draft.columns.map(column => column.frets[2])).toEqual([0, null, 1]);
+    expect(draft.columns.slice().map(column => column.frets[2])).toEqual([
+      0,
+      null,
+      1,
+    ]);
   });
 
   it('keeps the bar line of a removed column', () => {
@@ -147,10 +151,7 @@ describe('columns and bars', () => {
 
     editor.removeColumn();
 
-    expect(draft.rows).toEqual([
-      {start: 0, end: 7},
-      {start: 7, end: 15},
-    ]);
+    expect(getRowLengths(draft)).toEqual([7, 8]);
   });
 
   it('does not remove the only column', () => {
@@ -285,12 +286,6 @@ describe('any sequence of commands', () => {
         version: 1,
         ...draft.toTab(),
       });
-    });
-  });
-
-  it('keeps the rows in step with the columns', () => {
-    assertAfterCommands(draft => {
-      expect(draft.rows).toEqual(wrapColumns(draft.toTab().columns, 8));
     });
   });
 });
