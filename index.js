@@ -12,7 +12,11 @@ import {
   NativeModules,
   Platform,
 } from 'react-native';
-import {AudioContext, AudioManager} from 'react-native-audio-api';
+import {
+  AudioContext,
+  AudioManager,
+  decodeAudioData,
+} from 'react-native-audio-api';
 import {EnrichedTextInput} from 'react-native-enriched-html';
 import Sound from 'react-native-nitro-sound';
 import permissions from 'react-native-permissions';
@@ -22,6 +26,7 @@ import {createApp} from './src/create_app';
 
 const App = createApp({
   platform: Platform.OS,
+  decodeAudioData,
   fs,
   keepAwake,
   permissions,
