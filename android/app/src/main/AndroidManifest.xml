@@ -40,6 +40,17 @@
                 <data android:mimeType="text/plain" />
                 <data android:mimeType="text/x-markdown" />
             </intent-filter>
+            <intent-filter>
+                <action android:name="android.intent.action.SEND" />
+                <category android:name="android.intent.category.DEFAULT" />
+                <data android:mimeType="application/json" />
+                <data android:mimeType="application/x-zip-compressed" />
+                <data android:mimeType="application/zip" />
+                <data android:mimeType="audio/m4a" />
+                <data android:mimeType="audio/mp4" />
+                <data android:mimeType="audio/x-m4a" />
+                <data android:mimeType="text/markdown" />
+            </intent-filter>
         </activity>
         <provider
             android:name=".NoteDocumentsProvider"
