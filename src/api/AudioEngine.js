@@ -17,9 +17,10 @@ export class AudioEngine {
   suspendTimer = null;
   sessionQueue = new KeyedQueue();
 
-  constructor({AudioContext, AudioManager}) {
+  constructor({AudioContext, AudioManager, decodeAudioData}) {
     this.AudioContext = AudioContext;
     this.AudioManager = AudioManager;
+    this.decodeAudioData = decodeAudioData;
     AudioManager.addSystemEventListener('interruption', ({type}) => {
       if (type === 'began') {
         this.revokeHolder();
@@ -44,7 +45,7 @@ export class AudioEngine {
    */
   async acquire(onRevoked) {
     const release = await this.replaceHolder({onRevoked}, () =>
-      this.getContext().resume(),
+      this.resumeContext(),
     );
     return {context: this.context, release};
   }
@@ -58,15 +59,28 @@ export class AudioEngine {
     return {release};
   }
 
-  /** Resolves to the whole file as an AudioBuffer at the context's rate. */
-  decodeFile(absolutePath) {
+  /** Resolves to the whole file as an AudioBuffer, by default at the context's rate. */
+  decodeFile(absolutePath, sampleRate = SAMPLE_RATE) {
     // Android release builds read a plain path as a bundled asset.
-    return this.getContext().decodeAudioData(toFileUrl(absolutePath));
+    return this.decodeAudioData(toFileUrl(absolutePath), sampleRate);
   }
 
   getContext() {
     this.context ??= new this.AudioContext({sampleRate: SAMPLE_RATE});
     return this.context;
+  }
+
+  // On Android, a suspended context never resumes once the output device has
+  // changed: the library reopens only a stream that was running at the time.
+  async resumeContext() {
+    const context = this.getContext();
+    try {
+      await context.resume();
+    } catch {
+      this.context = null;
+      await context.close();
+      await this.getContext().resume();
+    }
   }
 
   async replaceHolder(holder, prepareSession) {

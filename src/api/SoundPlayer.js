@@ -19,7 +19,7 @@ export class SoundPlayer {
     this.earlyEndMs = platform === 'ios' ? IOS_EARLY_END_MS : 0;
   }
 
-  /** Extrapolates, because iOS sends no progress while the user scrolls. */
+  /** Extrapolates from the last progress event. */
   getPositionMs() {
     const {positionMs, time} = this.lastPosition;
     return positionMs + (this.isRunning ? Date.now() - time : 0);

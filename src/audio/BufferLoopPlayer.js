@@ -30,10 +30,10 @@ export class BufferLoopPlayer {
   startTime = null;
   progressTimer = null;
 
-  constructor({context, decodedBuffer, header, listener}) {
-    this.context = context;
+  constructor({getContext, decodedBuffer, header, listener}) {
+    this.getContext = getContext;
     this.decodedBuffer = header.hasUndeclaredDelay
-      ? trimEncoderDelay(context, decodedBuffer, header.sampleRate)
+      ? trimEncoderDelay(this.context, decodedBuffer, header.sampleRate)
       : decodedBuffer;
     this.listener = listener;
     // Frames past the declared duration are the encoder's padding.
@@ -41,6 +41,11 @@ export class BufferLoopPlayer {
       header.durationMs,
       this.decodedBuffer.duration * 1000,
     );
+  }
+
+  /** The audio engine can replace its context while this player is paused. */
+  get context() {
+    return this.getContext();
   }
 
   getPositionMs(time = this.context.currentTime) {

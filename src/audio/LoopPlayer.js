@@ -15,7 +15,7 @@ import {SeekLoopPlayer} from './SeekLoopPlayer';
  */
 
 // Decoded audio takes 11.5 MB per minute and channel.
-export const MAX_DECODED_DURATION_MS = 5 * 60 * 1000;
+const MAX_DECODED_DURATION_MS = 5 * 60 * 1000;
 
 export class LoopPlayerFactory {
   constructor({audioEngine, soundPlayer}) {
@@ -36,10 +36,10 @@ export class LoopPlayerFactory {
     const decodedBuffer = await this.audioEngine
       .decodeFile(absolutePath)
       .catch(() => null);
-    const context = this.audioEngine.getContext();
+    const getContext = () => this.audioEngine.getContext();
     return (
       decodedBuffer &&
-      new BufferLoopPlayer({context, decodedBuffer, header, listener})
+      new BufferLoopPlayer({getContext, decodedBuffer, header, listener})
     );
   }
 }

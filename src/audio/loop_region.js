@@ -28,6 +28,19 @@ export function moveMarker(region, marker, positionMs, durationMs) {
     : {...region, endMs: clamp(wholeMs, earliestEndMs, durationMs)};
 }
 
+/**
+ * Returns `region` with `marker` at the playhead. If the playhead is beyond the
+ * other marker, that one returns to its end of the recording.
+ */
+export function setMarkerAtPlayhead(region, marker, playheadMs, durationMs) {
+  const openRegion = {
+    startMs: playheadMs < region.startMs ? 0 : region.startMs,
+    endMs: playheadMs > region.endMs ? durationMs : region.endMs,
+  };
+  // Rounding up would leave the playhead before a new start, and cause a seek.
+  return moveMarker(openRegion, marker, Math.floor(playheadMs), durationMs);
+}
+
 /** Returns where playback is after it would have reached `positionMs` unlooped. */
 export function wrapPosition(positionMs, region) {
   if (!region || positionMs < region.endMs) {

@@ -163,10 +163,21 @@ export class PendingRecordingStore {
     }
   }
 
+  /** Returns null for a note's first recording, then "Recording 2" and so on. */
+  createLabel(earlierIds) {
+    const labels = earlierIds.map(id =>
+      this.mediaStore.getMediaName({type: 'audio', id}),
+    );
+    let number = earlierIds.length + 1;
+    while (labels.includes(`Recording ${number}`)) {
+      number += 1;
+    }
+    return number > 1 ? `Recording ${number}` : null;
+  }
+
   async writeMetadata(pending, header) {
     const {id, noteId, quality, createdAt, peaks} = pending;
-    const earlierCount = this.findNote(pending)?.recordingIds.length ?? 0;
-    const label = earlierCount > 0 ? `Recording ${earlierCount + 1}` : null;
+    const label = this.createLabel(this.findNote(pending)?.recordingIds ?? []);
     await this.recordingFiles.updateMetadata(id, {
       defaults: {
         noteId,

@@ -1,10 +1,13 @@
 import {runInAction} from 'mobx';
-import {MAX_DECODED_DURATION_MS} from '../audio/LoopPlayer';
 import {computePeaks} from '../formats/peaks';
 import {normalizeLabel} from '../formats/recording_json';
 import {getUserMessage} from '../utils/errors';
 import {KeyedQueue} from '../utils/keyed_queue';
 import {Recording} from './models/Recording';
+
+// At this rate, an hour decodes to the size of a 5 minute loop.
+const WAVEFORM_SAMPLE_RATE = 4000;
+const MAX_WAVEFORM_DURATION_MS = 60 * 60 * 1000;
 
 /** The recordings that have been shown, kept in step with their files. */
 export class RecordingStore {
@@ -83,11 +86,14 @@ export class RecordingStore {
   /** Computes the waveform of a recording that has none, one file at a time. */
   loadPeaks(recording) {
     return this.queue.run('decode', async () => {
-      if (recording.peaks || recording.durationMs > MAX_DECODED_DURATION_MS) {
+      if (recording.peaks || recording.durationMs > MAX_WAVEFORM_DURATION_MS) {
         return;
       }
       const decodedPeaks = await this.audioEngine
-        .decodeFile(this.files.getAbsolutePath(recording.id))
+        .decodeFile(
+          this.files.getAbsolutePath(recording.id),
+          WAVEFORM_SAMPLE_RATE,
+        )
         .then(buffer => computePeaks(buffer.getChannelData(0)))
         .catch(() => []);
       recording.update({decodedPeaks});

@@ -3,6 +3,7 @@ import {
   MIN_LOOP_MS,
   moveMarker,
   resolveRegion,
+  setMarkerAtPlayhead,
 } from '../../src/audio/loop_region';
 
 it('keeps the markers inside the recording and 0.2 s apart after any moves', () => {
@@ -32,4 +33,17 @@ it.each([
   ['past the end', {loopStartMs: 6000, loopEndMs: 7000}],
 ])('loops the whole recording when stored markers are %s', (name, markers) => {
   expect(resolveRegion(markers, 5000)).toEqual({startMs: 0, endMs: 5000});
+});
+
+it.each([
+  ['startMs', 4000.7, {startMs: 4000, endMs: 6000}],
+  ['startMs', 8000, {startMs: 8000, endMs: 10000}],
+  ['endMs', 8000, {startMs: 3000, endMs: 8000}],
+  ['endMs', 1000, {startMs: 0, endMs: 1000}],
+])('sets %s at a playhead of %d ms', (marker, playheadMs, expectedRegion) => {
+  const region = {startMs: 3000, endMs: 6000};
+
+  expect(setMarkerAtPlayhead(region, marker, playheadMs, 10000)).toEqual(
+    expectedRegion,
+  );
 });

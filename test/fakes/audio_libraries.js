@@ -1,4 +1,7 @@
-import {createFakeAudioContextClass} from './audio/audio_context';
+import {
+  createFakeAudioContextClass,
+  decodeFakeAudio,
+} from './audio/audio_context';
 import {createFakeAudioSession} from './audio/audio_session';
 import {createFakePlayer, openClockMedia} from './audio/sound_player';
 import {createFakeRecorder, silentMicrophone} from './audio/sound_recorder';
@@ -49,10 +52,11 @@ export function createFakeAudioLibraries({
   openMedia = openClockMedia,
 }) {
   const session = createFakeAudioSession();
-  const settings = {progressIntervalMs: 60, isScrolling: false};
+  const settings = {progressIntervalMs: 60};
   const options = {platform, volume, session, settings};
   const recorder = createFakeRecorder({...options, microphone});
   const player = createFakePlayer({...options, openMedia});
+  const AudioContext = createFakeAudioContextClass({session});
 
   return {
     Sound: {
@@ -62,8 +66,10 @@ export function createFakeAudioLibraries({
         settings.progressIntervalMs = seconds * 1000;
       },
     },
-    AudioContext: createFakeAudioContextClass({volume, session}),
+    AudioContext,
     AudioManager: session.AudioManager,
+    decodeAudioData: (url, sampleRate) =>
+      decodeFakeAudio(volume, url, sampleRate),
     permissions: createFakePermissions(platform, isMicrophoneBlocked),
     keepAwake: createFakeKeepAwake(),
 
@@ -79,11 +85,13 @@ export function createFakeAudioLibraries({
         await session.emitEvent('interruption', {type: 'began'});
       }
     },
-    unplugHeadphones: () =>
-      session.emitEvent('routeChange', {reason: 'OldDeviceUnavailable'}),
-    /** iOS sends no playback progress while the user scrolls. */
-    setScrolling(isScrolling) {
-      settings.isScrolling = isScrolling;
+    /** On Android this also disconnects the stream of a suspended context. */
+    unplugHeadphones() {
+      for (const context of AudioContext.instances) {
+        context.isDisconnected ||=
+          platform === 'android' && context.state === 'suspended';
+      }
+      return session.emitEvent('routeChange', {reason: 'OldDeviceUnavailable'});
     },
   };
 }

@@ -146,6 +146,17 @@ describe.each(LOOP_PLAYERS)('a loop on the %s player', (output, durationMs) => {
     },
   );
 
+  it('resumes after headphones were unplugged during a pause', async () => {
+    const {playbackStore, recording, device} = await startLoop({durationMs});
+    await playbackStore.pause();
+    await jest.advanceTimersByTimeAsync(1000);
+    await device.unplugHeadphones();
+
+    await playbackStore.play(recording);
+
+    expect(getAudibleOutputs(device)).toEqual([output]);
+  });
+
   it('sounds again when it is resumed after an interruption', async () => {
     const {playbackStore, recording, device} = await startLoop({durationMs});
     await device.interruptAudio();
@@ -158,9 +169,8 @@ describe.each(LOOP_PLAYERS)('a loop on the %s player', (output, durationMs) => {
 
 it('streams a loop that cannot be decoded', async () => {
   const {device} = await startLoop({
-    prepareDevice({AudioContext}) {
-      AudioContext.prototype.decodeAudioData = () =>
-        Promise.reject(new Error('no decoder'));
+    prepareDevice(libraries) {
+      libraries.decodeAudioData = () => Promise.reject(new Error('no decoder'));
     },
   });
 

@@ -1,7 +1,9 @@
 import {autorun} from 'mobx';
 import {findTokens} from '../../src/formats/tokens';
+import {buildM4a} from '../fakes/audio/m4a_file';
 import {failWrites} from '../fakes/fs';
 import {createTestApp} from '../support/create_test_app';
+import {AUDIO_PATH, METADATA_PATH, RECORDING_ID} from '../support/recordings';
 
 const IS_IOS = global.TEST_PLATFORM === 'ios';
 
@@ -87,6 +89,29 @@ describe('recording', () => {
       null,
       'Recording 2',
     ]);
+  });
+
+  it('skips a number that a recording of the note still has', async () => {
+    const app = await recordFor(1000, {
+      files: {
+        'song.md': `{{audio:${RECORDING_ID}}}\n`,
+        [AUDIO_PATH]: buildM4a({durationMs: 1000}),
+        [METADATA_PATH]: '{"label": "Recording 2"}',
+      },
+    });
+
+    await app.recorderStore.stopRecording();
+
+    expect(readSavedRecordings(app)[1].label).toBe('Recording 3');
+  });
+
+  it('continues when headphones are unplugged', async () => {
+    const {recorderStore, device} = await recordFor(1000);
+
+    await device.unplugHeadphones();
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(recorderStore).toMatchObject({status: 'recording', elapsedMs: 2000});
   });
 
   it('makes one recording from double taps', async () => {
@@ -347,6 +372,20 @@ describe('an idea', () => {
     expect(readSavedRecordings(app, note.path)).toMatchObject([
       {noteId: note.id},
     ]);
+  });
+
+  it('is saved although its directory was removed meanwhile', async () => {
+    const app = await createApp({files: {'Demos/song.md': 'line one'}});
+    await app.recorderStore.startRecording({directoryPath: 'Demos'});
+    await jest.advanceTimersByTimeAsync(1000);
+    app.files.remove('Demos');
+    await app.noteStore.rescan();
+
+    await app.recorderStore.stopRecording();
+
+    expect(readSavedRecordings(app, app.noteStore.notes[0].path)).toHaveLength(
+      1,
+    );
   });
 
   it('leaves no note after Cancel', async () => {

@@ -37,6 +37,16 @@ it('reads the duration and waveform of a file with no metadata, and writes nothi
   expect(files.exists(METADATA_PATH)).toBe(false);
 });
 
+it('computes the waveform of an imported recording of 45 minutes', async () => {
+  const {recordingStore, recording} = await loadRecording({
+    [AUDIO_PATH]: buildM4a({durationMs: 45 * 60 * 1000}),
+  });
+
+  await recordingStore.loadPeaks(recording);
+
+  expect([recording.peaks[0], recording.peaks.at(-1)]).toEqual([100, 0]);
+});
+
 it('reports the cause for a file that is no M4A', async () => {
   const {recording} = await loadRecording({[AUDIO_PATH]: UNFINALIZED_M4A});
 

@@ -17,7 +17,7 @@ export function createRecordingFiles({durationMs = 10000, metadata} = {}) {
 
 /** Returns which of the two audio libraries a listener would hear. */
 export function getAudibleOutputs(device) {
-  const [context] = device.AudioContext.instances;
+  const context = device.AudioContext.instances.at(-1);
   return [
     ...(device.getPlayerMedia()?.isPlaying() ? ['stream'] : []),
     ...(context?.soundingSources.map(() => 'buffer') ?? []),

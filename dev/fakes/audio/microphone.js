@@ -28,8 +28,8 @@ export function createBrowserMicrophone() {
       return Math.max(SILENCE_DB, 10 * Math.log10(energy / samples.length));
     },
 
-    /** Resolves to the captured samples at `sampleRate`. */
-    async close(sampleRate) {
+    /** Resolves to `durationMs` of samples, even if a busy browser dropped some. */
+    async close({sampleRate, durationMs}) {
       const {data} = await new Promise(resolve => {
         recorder.ondataavailable = resolve;
         recorder.stop();
@@ -38,7 +38,11 @@ export function createBrowserMicrophone() {
       context.close();
       const decoder = new OfflineAudioContext({length: 1, sampleRate});
       const buffer = await decoder.decodeAudioData(await data.arrayBuffer());
-      return buffer.getChannelData(0);
+      const samples = new Float32Array(
+        Math.round((durationMs * sampleRate) / 1000),
+      );
+      buffer.copyFromChannel(samples, 0);
+      return samples;
     },
   };
 }

@@ -2,7 +2,7 @@ import {observer} from 'mobx-react';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ScrollView} from 'react-native-actions-sheet';
-import {moveMarker} from '../../audio/loop_region';
+import {moveMarker, setMarkerAtPlayhead} from '../../audio/loop_region';
 import {TEXT_MARGIN} from '../../theme/metrics';
 import {Button} from '../controls/button';
 import {useServices} from '../services_context';
@@ -37,6 +37,14 @@ export const LoopSheet = observer(function LoopSheet({recording, onClose}) {
     recordingStore.setLoop(recording, getMovedRegion(marker, positionMs));
   }
 
+  function setAtPlayhead(marker) {
+    const playheadMs = playbackStore.getExactPositionMs();
+    recordingStore.setLoop(
+      recording,
+      setMarkerAtPlayhead(region, marker, playheadMs, durationMs),
+    );
+  }
+
   return (
     <>
       <SheetHeader
@@ -63,9 +71,7 @@ export const LoopSheet = observer(function LoopSheet({recording, onClose}) {
               onStep={stepMs =>
                 setMarker(marker, recording.region[marker] + stepMs)
               }
-              onSetAtPlayhead={() =>
-                setMarker(marker, playbackStore.getExactPositionMs())
-              }
+              onSetAtPlayhead={() => setAtPlayhead(marker)}
             />
           ))}
         </View>

@@ -79,7 +79,11 @@ export async function renderLoop({
     ? await decodeFixture(context, fileBytes, delayFrameCount)
     : createToneBuffer(context, toneMs, delayFrameCount);
 
-  const player = new BufferLoopPlayer({...audio, context, listener: LISTENER});
+  const player = new BufferLoopPlayer({
+    ...audio,
+    getContext: () => context,
+    listener: LISTENER,
+  });
   player.play(positionMs, region);
   if (regionSetAtMs) {
     context.suspend(regionSetAtMs / 1000).then(() => {

@@ -17,6 +17,30 @@ export function parseFileUrl(url) {
   return decodeURIComponent(url.slice('file://'.length));
 }
 
+function createBuffer(numberOfChannels, length, sampleRate) {
+  const channels = Array.from(
+    {length: numberOfChannels},
+    () => new Float32Array(length),
+  );
+  return {
+    numberOfChannels,
+    length,
+    sampleRate,
+    duration: length / sampleRate,
+    getChannelData: index => channels[index],
+  };
+}
+
+/** Decodes every file to a loud first half and a silent second half. */
+export async function decodeFakeAudio(volume, url, sampleRate) {
+  const {durationMs} = await readFileHeader(volume, parseFileUrl(url));
+  const frameCount = Math.round((durationMs * sampleRate) / 1000);
+  const length = frameCount + ENCODER_PADDING_FRAME_COUNT;
+  const buffer = createBuffer(1, length, sampleRate);
+  buffer.getChannelData(0).fill(0.5, 0, frameCount / 2);
+  return buffer;
+}
+
 function createParam(value) {
   const ignoreAutomation = () => {};
   return {
@@ -82,7 +106,7 @@ function isSourceSounding(source, time) {
  * renders nothing. `sources` lists the started sources of an instance, and
  * `instances` the contexts of the class.
  */
-export function createFakeAudioContextClass({volume, session}) {
+export function createFakeAudioContextClass({session}) {
   const instances = [];
   return class FakeAudioContext {
     static instances = instances;
@@ -90,6 +114,7 @@ export function createFakeAudioContextClass({volume, session}) {
     destination = createNode();
     sources = [];
     elapsedMs = 0;
+    isDisconnected = false;
 
     constructor({sampleRate = 48000} = {}) {
       this.sampleRate = sampleRate;
@@ -110,6 +135,9 @@ export function createFakeAudioContextClass({volume, session}) {
     }
 
     async resume() {
+      if (this.isDisconnected) {
+        throw new Error('Failed to resume audio context.');
+      }
       if (this.state !== 'running') {
         session.activateIfNeeded();
         this.resumedAt = Date.now();
@@ -122,19 +150,11 @@ export function createFakeAudioContextClass({volume, session}) {
       this.state = 'suspended';
     }
 
-    createBuffer(numberOfChannels, length, sampleRate) {
-      const channels = Array.from(
-        {length: numberOfChannels},
-        () => new Float32Array(length),
-      );
-      return {
-        numberOfChannels,
-        length,
-        sampleRate,
-        duration: length / sampleRate,
-        getChannelData: index => channels[index],
-      };
+    async close() {
+      this.state = 'closed';
     }
+
+    createBuffer = createBuffer;
 
     createBufferSource() {
       return createSource(this);
@@ -142,16 +162,6 @@ export function createFakeAudioContextClass({volume, session}) {
 
     createGain() {
       return createNode({gain: createParam(1)});
-    }
-
-    /** Decodes every file to a loud first half and a silent second half. */
-    async decodeAudioData(url) {
-      const {durationMs} = await readFileHeader(volume, parseFileUrl(url));
-      const frameCount = Math.round((durationMs * this.sampleRate) / 1000);
-      const length = frameCount + ENCODER_PADDING_FRAME_COUNT;
-      const buffer = this.createBuffer(1, length, this.sampleRate);
-      buffer.getChannelData(0).fill(0.5, 0, frameCount / 2);
-      return buffer;
     }
   };
 }

@@ -74,9 +74,6 @@ export function createFakePlayer({
   }
 
   function reportProgress() {
-    if (isIos && settings.isScrolling) {
-      return;
-    }
     if (isIos && !media.isPlaying()) {
       reportEnd();
       return;

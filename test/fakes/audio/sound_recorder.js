@@ -74,7 +74,7 @@ export function createFakeRecorder({
           throw new Error('stop failed.');
         }
         clearInterval(timer);
-        const samples = await microphone.close(sampleRate);
+        const samples = await microphone.close({sampleRate, durationMs});
         await volume.writeFile(
           path,
           buildM4a({samples, durationMs, sampleRate}),
