@@ -9,14 +9,13 @@ import {useServices} from '../services_context';
 import {SheetHeader} from '../sheets/sheet_header';
 import {LoopMarkerField} from './loop_marker_field';
 import {LoopWaveform} from './loop_waveform';
-import {formatLength} from './playback_time';
+import {formatLength, formatLoopLength} from './playback_time';
 import {LoopButton, PlayButton} from './transport_buttons';
 
 const MARKER_LABELS = {startMs: 'Loop start', endMs: 'Loop end'};
 
 function describeLoop({isLoopEnabled, durationMs}, {startMs, endMs}) {
-  const seconds = ((endMs - startMs) / 1000).toFixed(2);
-  const length = `${seconds} s of ${formatLength(durationMs)}`;
+  const length = `${formatLoopLength(endMs - startMs)} of ${formatLength(durationMs)}`;
   return isLoopEnabled ? `Looping ${length}` : `Loop is off · ${length}`;
 }
 
