@@ -3,6 +3,10 @@ import {getBaseName, joinPath} from '../utils/paths';
 
 const FILE_URL_PATTERN = /^(file|content):\/\//;
 
+// A URI of NoteDocumentsProvider. Captures the encoded path below the local root.
+const OWN_DOCUMENT_PATTERN =
+  /^content:\/\/app\.riffleaf\.documents\/(?:tree\/[^/]+\/)?document\/root%2F([^/?#]+)$/;
+
 // A content URI ends in a file name only with some providers, and then often
 // behind a volume and directories: "primary%3ADownload%2Fsong.md".
 function parseContentFileName(uri) {
@@ -34,11 +38,9 @@ export class IncomingFiles {
     if (!location) {
       return null;
     }
-    const isContentUri = location.startsWith('content://');
-    return {
-      location,
-      fileName: isContentUri ? parseContentFileName(location) : null,
-    };
+    return location.startsWith('content://')
+      ? this.resolveContentUri(location)
+      : {location, fileName: null};
   }
 
   /** Calls `listener(url)` for each file that another app opens from now on. */
@@ -58,7 +60,7 @@ export class IncomingFiles {
 
   async resolveUrl(url) {
     if (url.startsWith('content://')) {
-      return {location: url, fileName: parseContentFileName(url)};
+      return this.resolveContentUri(url);
     }
     // The fs library strips the scheme, but does not decode the path.
     const path = decodeURIComponent(url.replace(FILE_URL_PATTERN, ''));
@@ -75,6 +77,16 @@ export class IncomingFiles {
     return isInInbox
       ? {location: inboxPath, fileName, isTemporary: true}
       : {location: path, fileName};
+  }
+
+  resolveContentUri(uri) {
+    const ownPath = OWN_DOCUMENT_PATTERN.exec(uri)?.[1];
+    return {
+      location: ownPath
+        ? joinPath(this.fileSystem.documentsPath, decodeURIComponent(ownPath))
+        : uri,
+      fileName: parseContentFileName(uri),
+    };
   }
 
   isSameFile({location}, absolutePath) {

@@ -1,3 +1,4 @@
+import {ACCIDENTAL_UNITS_PER_EM, ACCIDENTALS} from './accidentals';
 import {FONT_FILE_NAMES} from './page_style';
 
 const TAB_SPACES = '    ';
@@ -40,13 +41,14 @@ function wrapGlyphs(glyphs, maxWidth) {
   return [...lines, glyphs.slice(lineStart)];
 }
 
-/** Joins neighbouring glyphs of one run and font into text items. */
+/** Joins neighbouring glyphs of one run and font. An accidental has no font. */
 function createTextItems(glyphs, x, y) {
   const items = [];
   glyphs.forEach(({character, font, width, run}, index) => {
     const previous = glyphs[index - 1];
-    if (previous?.run !== run || previous.font !== font) {
-      items.push({...run, type: 'text', text: '', font, x, y, width: 0});
+    if (!font || previous?.run !== run || previous.font !== font) {
+      const type = font ? 'text' : 'accidental';
+      items.push({...run, type, text: '', font, x, y, width: 0});
     }
     const item = items[items.length - 1];
     item.text += character;
@@ -103,8 +105,12 @@ export class Typesetter {
     return this.metricsCache.get(key);
   }
 
-  // The fonts differ in coverage, so another one may have the character.
   findMetrics(character, preferredFont) {
+    if (ACCIDENTALS.has(character)) {
+      const {advanceWidth} = ACCIDENTALS.get(character);
+      return {font: null, advance: advanceWidth / ACCIDENTAL_UNITS_PER_EM};
+    }
+    // The fonts differ in coverage, so another one may have the character.
     const codePoint = character.codePointAt(0);
     const font = [preferredFont, ...Object.keys(FONT_FILE_NAMES)].find(name =>
       this.fonts[name].hasGlyphForCodePoint(codePoint),

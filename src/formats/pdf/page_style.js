@@ -35,5 +35,7 @@ export const STYLES = {
   tabName: defineStyle('bold', 13, 18),
   caption: defineStyle('regular', 11, 18, 'secondary'),
   fret: defineStyle('mono', 11.5, 12.5),
+  // 80 characters of this size fit CONTENT_WIDTH.
+  typedStaff: defineStyle('mono', 10, 12),
   footer: defineStyle('regular', 10, 14, 'secondary'),
 };

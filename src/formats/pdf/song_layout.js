@@ -1,3 +1,4 @@
+import {isHeading} from '../markdown/line';
 import {CONTENT_HEIGHT, CONTENT_WIDTH, STYLES} from './page_style';
 import {createSpacer, measureNode, paginateNodes} from './pagination';
 import {layOutTab} from './tab_layout';
@@ -8,6 +9,10 @@ const BLOCK_GAP = 8;
 // Moving a taller stanza to the next page would leave most of a page empty.
 const MAX_WHOLE_STANZA_HEIGHT = CONTENT_HEIGHT / 2;
 
+// One string of a tab that was typed or pasted as text, such as "e|--3--|".
+const TYPED_STAFF_PATTERN = /^\s*([a-h][#b♯♭]?\s*)?\|.*--/i;
+const FENCE_PATTERN = /^`{3,}\w*$/;
+
 const CHECKBOX_PATH = 'M0.5 4.5h11v11h-11z';
 const CHECK_MARK_PATH = 'M3 10l2.3 2.6l4 -5.4';
 const WAVEFORM_PATH = 'M1 7.5v3M4 4.5v9M7 6.5v5M10 5.5v7M13 8v2';
@@ -16,17 +21,23 @@ function createPathItem(path, color, thickness = 1.1) {
   return {type: 'path', path, x: 0, y: 0, color, thickness};
 }
 
-function isHeading({type}) {
-  return type === 'heading1' || type === 'heading2';
+function getParagraphText({type, runs}) {
+  return type === 'paragraph' ? runs.map(({text}) => text).join('') : null;
 }
 
-function isBlank({type, runs}) {
-  return type === 'paragraph' && runs.every(({text}) => text.trim() === '');
+function isBlank(line) {
+  return getParagraphText(line)?.trim() === '';
+}
+
+function isFence(line) {
+  return FENCE_PATTERN.test(getParagraphText(line) ?? '');
 }
 
 function styleRun({text, isBold, isItalic, url}, line) {
   const [uprightFont, italicFont] =
-    isBold || isHeading(line) ? ['bold', 'boldItalic'] : ['regular', 'italic'];
+    isBold || isHeading(line.type)
+      ? ['bold', 'boldItalic']
+      : ['regular', 'italic'];
   const font = isItalic ? italicFont : uprightFont;
   return {text, font, url, color: url ? 'accent' : 'text'};
 }
@@ -61,7 +72,7 @@ function layOutTextLine(typesetter, line) {
   const rows = line.runs
     ? typesetter.layOutRuns(
         line.runs.map(run => styleRun(run, line)),
-        isHeading(line) ? STYLES[line.type] : STYLES.body,
+        isHeading(line.type) ? STYLES[line.type] : STYLES.body,
         frame,
       )
     : typesetter.layOutRuns([{text: line.text}], STYLES.caption, frame);
@@ -81,13 +92,13 @@ function splitStanzas(lines) {
   lines.forEach((line, index) => {
     const previous = lines[index - 1];
     const isBoundary =
-      isHeading(line) ||
+      isHeading(line.type) ||
       [line, previous].some(each => !each || isBlank(each) || each.tab);
     if (isBoundary && !isAfterHeading) {
       stanzas.push([]);
     }
     stanzas[stanzas.length - 1].push(line);
-    isAfterHeading = isHeading(line) || (isAfterHeading && isBlank(line));
+    isAfterHeading = isHeading(line.type) || (isAfterHeading && isBlank(line));
   });
   return stanzas;
 }
@@ -100,7 +111,12 @@ function layOutLine(typesetter, line) {
   if (line.type === 'tab') {
     return [gap, layOutTab(typesetter, line.name, line.tab), gap];
   }
-  return layOutTextLine(typesetter, line);
+  const text = getParagraphText(line) ?? '';
+  return TYPED_STAFF_PATTERN.test(text)
+    ? typesetter.layOutRuns([{text}], STYLES.typedStaff, {
+        maxWidth: CONTENT_WIDTH,
+      })
+    : layOutTextLine(typesetter, line);
 }
 
 function layOutStanza(typesetter, lines) {
@@ -108,12 +124,18 @@ function layOutStanza(typesetter, lines) {
   if (lines.every(isBlank)) {
     return nodes;
   }
-  const gaps = isHeading(lines[0]) ? [createSpacer(BLOCK_GAP)] : [];
+  const gaps = isHeading(lines[0].type) ? [createSpacer(BLOCK_GAP)] : [];
   if (measureNode(nodes) <= MAX_WHOLE_STANZA_HEIGHT) {
     return [...gaps, nodes];
   }
-  const bodyIndex = lines.findIndex(line => !isHeading(line) && !isBlank(line));
-  return [...gaps, nodes.slice(0, bodyIndex + 1), ...nodes.slice(bodyIndex + 1)];
+  const bodyIndex = lines.findIndex(
+    line => !isHeading(line.type) && !isBlank(line),
+  );
+  return [
+    ...gaps,
+    nodes.slice(0, bodyIndex + 1),
+    ...nodes.slice(bodyIndex + 1),
+  ];
 }
 
 function layOutFooter(typesetter, title, pageLabel) {
@@ -141,7 +163,9 @@ export function layOutSong(typesetter, {title, lines}) {
       height: 22,
       items: [createPathItem(`M0 8H${CONTENT_WIDTH}`, 'accent', 0.8)],
     },
-    ...splitStanzas(lines).flatMap(stanza => layOutStanza(typesetter, stanza)),
+    ...splitStanzas(lines.filter(line => !isFence(line))).flatMap(stanza =>
+      layOutStanza(typesetter, stanza),
+    ),
   ];
   const pages = paginateNodes(nodes, CONTENT_HEIGHT);
   return pages.map((items, index) => [

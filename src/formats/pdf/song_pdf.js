@@ -1,6 +1,8 @@
 import fontkit from '@pdf-lib/fontkit';
 import {PDFDocument, PDFHexString, rgb} from 'pdf-lib';
 import {AppError} from '../../utils/errors';
+import {isWebUrl} from '../web_urls';
+import {ACCIDENTAL_UNITS_PER_EM, ACCIDENTALS} from './accidentals';
 import {COLORS, MARGIN, PAGE_HEIGHT, PAGE_WIDTH} from './page_style';
 import {layOutSong} from './song_layout';
 import {Typesetter} from './Typesetter';
@@ -42,9 +44,14 @@ function drawItem(page, item, fonts) {
     page.drawSvgPath(item.path, {x, y, borderColor: color, borderWidth});
     return;
   }
-  const font = fonts[item.font];
-  page.drawText(item.text, {x, y, color, font, size: item.size});
-  if (/^https?:\/\//i.test(item.url ?? '')) {
+  const {text, size, url} = item;
+  if (item.type === 'accidental') {
+    const scale = size / ACCIDENTAL_UNITS_PER_EM;
+    page.drawSvgPath(ACCIDENTALS.get(text).path, {x, y, color, scale});
+  } else {
+    page.drawText(text, {x, y, color, size, font: fonts[item.font]});
+  }
+  if (url && isWebUrl(url)) {
     addLink(page, item, x, y);
   }
 }

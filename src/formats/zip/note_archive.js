@@ -25,6 +25,10 @@ const KINDS_BY_EXTENSION = new Map([
   ['md', 'note'],
   ['markdown', 'note'],
   ['txt', 'text'],
+  ['cho', 'text'],
+  ['chopro', 'text'],
+  ['chordpro', 'text'],
+  ['crd', 'text'],
   ['m4a', 'audio'],
 ]);
 

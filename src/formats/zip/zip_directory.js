@@ -186,6 +186,8 @@ async function findDataOffset(file, entry) {
  * `dataOffset`. Rejects with an AppError unless all of them are safe to unpack.
  */
 export async function readZipEntries(file) {
+  // Android cannot read the directory of a larger file, and would report damage.
+  assertUnpackedSize([file]);
   const {entryCount, size, offset} = await readEndRecord(file);
   assertEntryCount(entryCount);
   assertValid(size <= MAX_DIRECTORY_BYTES, `directory size is ${size}`);

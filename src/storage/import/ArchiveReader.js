@@ -116,8 +116,11 @@ export class ArchiveReader {
     const readText = file =>
       readOrSkip(file, this.stagedFileReader.readText(file.path));
     const manifests = [];
-    for (const file of filterByKind(files, 'manifest')) {
-      manifests.push(parseManifest(await readText(file)));
+    // In a zip without its note, the readable text is the only copy of the words.
+    if (filterByKind(files, 'note').length > 0) {
+      for (const file of filterByKind(files, 'manifest')) {
+        manifests.push(parseManifest(await readText(file)));
+      }
     }
     const notes = [];
     for (const file of filterByKind(files, 'text')) {

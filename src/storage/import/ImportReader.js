@@ -6,6 +6,7 @@ import {removeExtension} from '../../utils/file_names';
 
 // Up to 60 characters of the first line, cut between words where it has several.
 const OPENING_WORDS_PATTERN = /\S.{0,59}(?=\s|$)|\S{60}/u;
+const CHORDPRO_TITLE_PATTERN = /^\{(?:title|t)[: ]([^}\r\n]+)\}/im;
 const DEFAULT_TITLES = {audio: 'Imported recording', tab: 'Imported tab'};
 
 function isTabFile(fileName, text) {
@@ -24,7 +25,8 @@ function createNoteFileName(fileName, text) {
   if (fields.title) {
     return `${createSlug(fields.title)}.md`;
   }
-  const opening = OPENING_WORDS_PATTERN.exec(toPlainText(body))?.[0].trim();
+  const titleText = CHORDPRO_TITLE_PATTERN.exec(body)?.[1] ?? toPlainText(body);
+  const opening = OPENING_WORDS_PATTERN.exec(titleText)?.[0].trim();
   return `${opening ?? 'Imported note'}.md`;
 }
 

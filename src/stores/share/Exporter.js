@@ -19,6 +19,7 @@ import {
   MANIFEST_ENTRY_NAME,
 } from '../../formats/zip/note_archive';
 import {withUserMessage} from '../../utils/app_errors';
+import {yieldToEventLoop} from '../../utils/batches';
 import {AppError} from '../../utils/errors';
 import {toPortableFileName} from '../../utils/file_names';
 
@@ -97,8 +98,7 @@ export class Exporter {
     );
     const bytes = await createSongPdf({title, lines}, fontFiles, fraction => {
       task.reportProgress(fraction);
-      // Drawing makes no native call, so a timer lets the UI run between pages.
-      return new Promise(resolve => setTimeout(resolve, 0));
+      return yieldToEventLoop();
     });
     return this.writeBytes(`${title}.pdf`, 'application/pdf', bytes);
   }

@@ -1,8 +1,14 @@
 import {joinNoteText, parseNoteText} from '../../formats/front_matter';
 import {insertTokenMarker} from '../../formats/token_markers';
-import {formatTokenMarker, TOKEN_MARKER_PATTERN} from '../../formats/tokens';
+import {
+  formatTokenMarker,
+  MEDIA_DIRECTORY,
+  TOKEN_MARKER_PATTERN,
+} from '../../formats/tokens';
 import {MediaTransaction} from '../../storage/import/MediaTransaction';
+import {parseMediaFileName} from '../../storage/MediaFiles';
 import {AppError} from '../../utils/errors';
+import {joinPath} from '../../utils/paths';
 
 /** Repoints the markers in `text`, and appends those of `extraTokens`. */
 function updateMarkers(text, newMarkers, extraTokens) {
@@ -19,6 +25,10 @@ function appendMarkers(body, tokens) {
   return tokens.reduce((text, token) => insertTokenMarker(text, token), body);
 }
 
+function findNoteWithToken(notes, token) {
+  return notes.find(({body}) => body.includes(formatTokenMarker(token)));
+}
+
 /**
  * Imports a source of IncomingFiles, completely or not at all, and never replaces
  * a file. `task` is a ProgressTask.
@@ -28,20 +38,15 @@ export class Importer {
     this.fileSystem = collaborators.fileSystem;
     this.storageRoot = collaborators.storageRoot;
     this.noteStore = collaborators.noteStore;
+    this.mediaStore = collaborators.mediaStore;
     this.incomingFiles = collaborators.incomingFiles;
     this.importReader = collaborators.importReader;
     this.stagedFileReader = collaborators.stagedFileReader;
   }
 
-  /** Resolves to {notes, skippedFiles}. One of our own notes is only looked up. */
+  /** Resolves to {notes, skippedFiles}. A file under the root is not copied. */
   async importFile(source, task) {
-    await this.noteStore.rescan();
-    const ownNote = this.noteStore.notes.find(({path}) =>
-      this.incomingFiles.isSameFile(
-        source,
-        this.storageRoot.getAbsolutePath(path),
-      ),
-    );
+    const ownNote = await this.resolveOwnFile(source);
     if (ownNote) {
       return {notes: [ownNote], skippedFiles: []};
     }
@@ -52,6 +57,29 @@ export class Importer {
       );
       return {notes, skippedFiles: content.skippedFiles};
     });
+  }
+
+  /**
+   * Resolves to the note that is `source` or holds it as media, or to undefined
+   * for a file from elsewhere. Unused media gets a new note.
+   */
+  async resolveOwnFile(source) {
+    const {incomingFiles, mediaStore, noteStore, storageRoot} = this;
+    const isSource = path =>
+      incomingFiles.isSameFile(source, storageRoot.getAbsolutePath(path));
+    await noteStore.rescan();
+    const token = parseMediaFileName(source.fileName ?? '')?.token;
+    if (!token || !isSource(joinPath(MEDIA_DIRECTORY, source.fileName))) {
+      return noteStore.notes.find(({path}) => isSource(path));
+    }
+    await noteStore.waitForIndex();
+    return (
+      findNoteWithToken(noteStore.notes, token) ??
+      noteStore.createNote({
+        title: mediaStore.getMediaName(token),
+        body: appendMarkers('', [token]),
+      })
+    );
   }
 
   /** Adds an M4A file to `note`, at the caret if the note is in the editor. */
@@ -101,9 +129,7 @@ export class Importer {
       );
     }
     await transaction.writeIds(
-      token =>
-        createdNotes.find(({body}) => body.includes(formatTokenMarker(token)))
-          ?.id ?? null,
+      token => findNoteWithToken(createdNotes, token)?.id ?? null,
     );
   }
 

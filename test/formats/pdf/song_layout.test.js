@@ -63,6 +63,35 @@ it('keeps the spaces that align chords', () => {
   );
 });
 
+it('gives each accidental its own item and width', () => {
+  const items = layOutBody('B♭♭m')[0].filter(({size}) => size === 14);
+
+  expect(items.map(({type, text}) => [type, text])).toEqual([
+    ['text', 'B'],
+    ['accidental', '♭'],
+    ['accidental', '♭'],
+    ['text', 'm'],
+  ]);
+  expect(items[3].x).toBeCloseTo(items[0].width + 2 * 0.47 * 14);
+});
+
+it('sets an 80-character line of pasted tab on one monospaced row', () => {
+  const text = `e|${'-3-'.repeat(25)}--|`;
+
+  expect(layOutBody(text)[0]).toContainEqual(
+    expect.objectContaining({text, font: 'mono'}),
+  );
+});
+
+it('leaves out the fences around pasted text', () => {
+  expect(getTexts(layOutBody('```\nG  D\n```')[0])).toEqual([
+    'Song',
+    'G  D',
+    'Song',
+    '1 of 1',
+  ]);
+});
+
 it.each([
   ['words', 'Frost along the gate '.repeat(20).trim()],
   ['one long word', 'la'.repeat(200)],

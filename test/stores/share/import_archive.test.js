@@ -182,6 +182,21 @@ describe('after someone has edited it', () => {
     ]);
   });
 
+  it('makes an added ChordPro file a note of its own', async () => {
+    const {notes} = await importEditedZip({'Carol.cho': '[G]Stille Nacht'});
+
+    expect(notes[1]).toMatchObject({title: 'Carol', body: '[G]Stille Nacht'});
+  });
+
+  it('keeps the readable text when the Markdown file was removed', async () => {
+    const entries = {...songEntries};
+    delete entries[NOTE_PATH];
+
+    const {notes} = await importZip(zipWithPython(entries));
+
+    expect(notes[0].body).toContain('Frost along the gate');
+  });
+
   it('names each file that it cannot use, with the reason', async () => {
     const {skippedFiles} = await importEditedZip({
       'cover.png': 'x',

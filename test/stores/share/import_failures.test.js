@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {readZipEntries} from '../../../src/formats/zip/zip_directory';
 import {ProgressTask} from '../../../src/stores/models/ProgressTask';
 import {AppError} from '../../../src/utils/errors';
 import {failWrites} from '../../fakes/fs';
@@ -92,6 +93,12 @@ it('refuses more than 5,000 entries', async () => {
 
 it('refuses more than 2 GB before it unpacks anything', () =>
   expectRefusal(declareSize(zipWithPython({'a.m4a': 'a'}), 2e9 + 1), /2 GB/));
+
+it('names the limit for a zip file that is itself over 2 GB', async () => {
+  await expect(readZipEntries({size: 3e9})).rejects.toMatchObject({
+    userMessage: expect.stringContaining('2 GB'),
+  });
+});
 
 it('refuses an entry that inflates past its declared size', () =>
   expectRefusal(

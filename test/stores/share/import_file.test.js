@@ -61,6 +61,17 @@ describe('a picked file', () => {
     },
   );
 
+  it.each(['{title:Silent Night}', '\uFEFF# hymn\r\n{t: Silent Night}\r'])(
+    'titles ChordPro text after the directive in %j',
+    async opening => {
+      const text = `${opening}\n[G]Stille Nacht`;
+
+      const {notes} = await importContent(await createTestApp(), text);
+
+      expect(notes[0].title).toBe('Silent Night');
+    },
+  );
+
   it('gives a copy of a note here its own tab', async () => {
     const app = await createTestApp({files: SONG_FILES});
 
@@ -150,6 +161,41 @@ describe('an opened URL', () => {
     const note = await importUrl(app, 'file:///private/documents/Songs/a.md');
 
     expect(app.noteStore.notes).toEqual([note]);
+  });
+
+  it.each(['document', 'tree/root/document'])(
+    'finds a note behind a %s URI of the app’s own provider',
+    async uriPath => {
+      const app = await createTestApp({files: {'Songs/é a.md': 'a'}});
+      const documentId = encodeURIComponent('root/Songs/é a.md');
+
+      const note = await importUrl(
+        app,
+        `content://app.riffleaf.documents/${uriPath}/${documentId}`,
+      );
+
+      expect(app.noteStore.notes).toEqual([note]);
+    },
+  );
+
+  it.each([AUDIO_PATH, TAB_PATH])(
+    'finds the note that holds %s under the root',
+    async path => {
+      const app = await createTestApp({files: SONG_FILES});
+
+      const note = await importUrl(app, `file:///documents/${path}`);
+
+      expect(app.noteStore.notes).toEqual([note]);
+    },
+  );
+
+  it('puts an unused tab under the root in a note without copying it', async () => {
+    const files = {[TAB_PATH]: SONG_FILES[TAB_PATH]};
+    const app = await createTestApp({files});
+
+    const note = await importUrl(app, `file:///documents/${TAB_PATH}`);
+
+    expect(note.tabIds).toEqual([TAB_ID]);
   });
 
   it('consumes the copy that iOS delivered to its inbox', async () => {
