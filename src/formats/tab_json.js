@@ -1,5 +1,6 @@
 import {AppError} from '../utils/errors';
 import {formatCount} from '../utils/plural';
+import {findJsonErrorLine} from './json_syntax';
 import {
   DEFAULT_TEMPO_BPM,
   isIntegerInRange,
@@ -99,13 +100,13 @@ function parseColumns(columns, stringCount) {
 
 function parseJson(text) {
   try {
-    return JSON.parse(text.replace(/^\uFEFF/, ''));
+    return JSON.parse(text);
   } catch (error) {
     throw new AppError(
       `text must be JSON: ${error.message}`,
       text.trim() === ''
         ? 'This tab’s file is empty.'
-        : 'This tab’s file isn’t valid JSON. Look for a stray or missing comma, quote or bracket.',
+        : `This tab’s file isn’t valid JSON at line ${findJsonErrorLine(text)}. Check the commas, quotes and brackets there.`,
     );
   }
 }
@@ -115,7 +116,7 @@ function parseJson(text) {
  * optional ones. Throws an AppError that names the first invalid value.
  */
 export function parseTabJson(text) {
-  const value = parseJson(text);
+  const value = parseJson(text.replace(/^\uFEFF/, ''));
   if (!isObject(value)) {
     throw createFieldError('the content', value, 'a JSON object');
   }

@@ -76,7 +76,7 @@ describe('tab JSON', () => {
 
   it.each([
     ['', 'file is empty'],
-    ['{"name": "Intro', 'isn’t valid JSON'],
+    ['\uFEFF{\n"name": "Intro', 'isn’t valid JSON at line 2'],
     ['[]', 'should be a JSON object'],
   ])('rejects the text %j with "%s"', (text, expected) => {
     expect(getRejectionMessage(text)).toContain(expected);
