@@ -30,7 +30,7 @@ const RowList = observer(function RowList({draft, player, width, height}) {
       })}
       initialNumToRender={2}
       maxToRenderPerBatch={2}
-      windowSize={3}
+      windowSize={2}
       keyboardDismissMode="on-drag"
       renderItem={({index}) => (
         <GridRow
