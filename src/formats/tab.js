@@ -70,6 +70,12 @@ export function getCellTechnique(column, stringIndex) {
     : undefined;
 }
 
+/** Returns `column` with `frets`. Its technique goes with its last fretted string. */
+export function replaceFrets(column, frets) {
+  const technique = frets.some(isFretted) ? column.technique : null;
+  return {...column, frets, technique};
+}
+
 /** Returns the bar around `columnIndex` as {start, end}, with `end` exclusive. */
 export function findBarRange(columns, columnIndex) {
   let start = columnIndex;
@@ -90,6 +96,12 @@ export function countUsedColumns(columns) {
     lastIndex -= 1;
   }
   return lastIndex < 0 ? 0 : findBarRange(columns, lastIndex).end;
+}
+
+/** Returns the index at which the first bar with a fret starts. One must exist. */
+export function findFirstUsedBarStart(columns) {
+  const columnIndex = columns.findIndex(column => !isColumnEmpty(column));
+  return findBarRange(columns, columnIndex).start;
 }
 
 export function trimEmptyBars(columns) {

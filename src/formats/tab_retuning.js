@@ -1,3 +1,4 @@
+import {replaceFrets} from './tab';
 import {MIN_STRING_COUNT, toMidiNote} from './tunings';
 
 const MAX_BASS_STRING_COUNT = 5;
@@ -31,10 +32,12 @@ function getStringOffset(oldTuning, newTuning) {
  */
 export function retuneColumns(columns, oldTuning, newTuning) {
   const offset = getStringOffset(oldTuning, newTuning);
-  return columns.map(column => ({
-    ...column,
-    frets: newTuning.map((_, index) => column.frets[index + offset] ?? null),
-  }));
+  return columns.map(column =>
+    replaceFrets(
+      column,
+      newTuning.map((_, index) => column.frets[index + offset] ?? null),
+    ),
+  );
 }
 
 function countFrets(columns) {

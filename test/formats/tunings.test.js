@@ -65,6 +65,20 @@ describe('retuneColumns', () => {
     expect(column.frets).toEqual(expected);
   });
 
+  it('drops a technique along with the only fret of its column', () => {
+    const columns = [
+      {frets: [7, null, null, null, null, null], technique: 'bend'},
+    ];
+
+    const [column] = retuneColumns(
+      columns,
+      getPreset('Standard'),
+      getPreset('Bass'),
+    );
+
+    expect(column.technique).toBeNull();
+  });
+
   it('counts open strings and mutes among the dropped frets', () => {
     const columns = [{frets: [0, 'x', 5, null, null, null]}];
 

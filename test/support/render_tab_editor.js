@@ -1,6 +1,7 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {fireEvent, render, screen} from '@testing-library/react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {TabChip} from '../../src/components/chips/tab_chip';
 import {ServicesContext} from '../../src/components/services_context';
 import {SheetHost} from '../../src/components/sheets/sheet_host';
@@ -46,6 +47,7 @@ export async function renderTabChip(tabText, initialRouteName = 'Chip') {
         </SheetHost>
       </NavigationContainer>
     </ServicesContext.Provider>,
+    {wrapper: GestureHandlerRootView},
   );
   await advanceTime();
   return app;

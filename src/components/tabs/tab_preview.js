@@ -1,14 +1,24 @@
-import {memo, useState} from 'react';
+import {memo, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {getCellTechnique, trimEmptyBars, wrapColumns} from '../../formats/tab';
+import {
+  COLUMNS_PER_BAR,
+  findFirstUsedBarStart,
+  getCellTechnique,
+  trimEmptyBars,
+  wrapColumns,
+} from '../../formats/tab';
 import {getStringLabels} from '../../formats/tunings';
 import {AppText} from '../controls/app_text';
 import {FretText} from './fret_text';
 import {BarLine, TabStaff} from './tab_staff';
+import {useNearbyRows} from './use_nearby_rows';
 
 const LABEL_WIDTH = 22;
 const STRING_HEIGHT = 14;
 const MIN_COLUMN_WIDTH = 26;
+const ROW_GAP = 16;
+// One bar, which fits any phone, until the first layout.
+const INITIAL_WIDTH = LABEL_WIDTH + COLUMNS_PER_BAR * MIN_COLUMN_WIDTH;
 
 function PreviewColumn({column, width}) {
   return (
@@ -33,51 +43,82 @@ function PreviewColumn({column, width}) {
   );
 }
 
-/** Draws the first columns of `tab` that fit, or all of them if `isExpanded`. */
+const PreviewRow = memo(function PreviewRow({
+  tuning,
+  columns,
+  columnWidth,
+  top,
+}) {
+  return (
+    <View style={[styles.row, {top}]}>
+      <TabStaff
+        labels={getStringLabels(tuning)}
+        labelWidth={LABEL_WIDTH}
+        stringHeight={STRING_HEIGHT}>
+        {columns.map((column, index) => (
+          <PreviewColumn key={index} column={column} width={columnWidth} />
+        ))}
+      </TabStaff>
+    </View>
+  );
+});
+
+/** Returns the columns of each row, and no rows for a tab without frets. */
+function getRows(allColumns, maxRowLength, isExpanded) {
+  const columns = trimEmptyBars(allColumns);
+  if (isExpanded || columns.length === 0) {
+    return wrapColumns(columns, maxRowLength).map(({start, end}) =>
+      columns.slice(start, end),
+    );
+  }
+  const start = findFirstUsedBarStart(columns);
+  return [columns.slice(start, start + maxRowLength)];
+}
+
+/** Draws one row from the first bar with a fret, or all of `tab` if `isExpanded`. */
 export const TabPreview = memo(function TabPreview({tab, isExpanded}) {
   const [width, setWidth] = useState(0);
-  const columns = trimEmptyBars(tab.columns);
-  if (columns.length === 0) {
+  const staffWidth = Math.max(width, INITIAL_WIDTH) - LABEL_WIDTH;
+  const maxRowLength = Math.floor(staffWidth / MIN_COLUMN_WIDTH);
+  const rows = useMemo(
+    () => getRows(tab.columns, maxRowLength, isExpanded),
+    [isExpanded, maxRowLength, tab],
+  );
+  const rowHeight = tab.tuning.length * STRING_HEIGHT + ROW_GAP;
+  const {rowsRef, start, end} = useNearbyRows({
+    rowCount: rows.length,
+    rowHeight,
+  });
+
+  if (rows.length === 0) {
     return (
       <AppText variant="secondary" color="textSecondary">
         Nothing here yet. Tap to write the riff.
       </AppText>
     );
   }
-
-  const staffWidth = Math.max(width - LABEL_WIDTH, MIN_COLUMN_WIDTH);
-  const columnsPerRow = Math.floor(staffWidth / MIN_COLUMN_WIDTH);
-  const rows =
-    isExpanded && width > 0
-      ? wrapColumns(columns, columnsPerRow)
-      : [{start: 0, end: Math.min(columnsPerRow, columns.length)}];
-  const widestRowLength = Math.max(...rows.map(({start, end}) => end - start));
-  const labels = getStringLabels(tab.tuning);
+  const columnWidth = staffWidth / Math.max(...rows.map(row => row.length));
   return (
     <View
-      style={styles.rows}
+      ref={rowsRef}
+      collapsable={false}
+      style={{height: rows.length * rowHeight - ROW_GAP}}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-      {rows.map(({start, end}) => (
-        <TabStaff
-          key={start}
-          labels={labels}
-          labelWidth={LABEL_WIDTH}
-          stringHeight={STRING_HEIGHT}>
-          {columns.slice(start, end).map((column, index) => (
-            <PreviewColumn
-              key={index}
-              column={column}
-              width={staffWidth / widestRowLength}
-            />
-          ))}
-        </TabStaff>
+      {rows.slice(start, end).map((columns, offset) => (
+        <PreviewRow
+          key={start + offset}
+          tuning={tab.tuning}
+          columns={columns}
+          columnWidth={columnWidth}
+          top={(start + offset) * rowHeight}
+        />
       ))}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  rows: {gap: 16},
+  row: {position: 'absolute'},
   cell: {
     position: 'absolute',
     left: 0,

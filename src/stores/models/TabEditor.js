@@ -11,6 +11,7 @@ import {
   MAX_TEMPO_BPM,
   MIN_TEMPO_BPM,
   MUTED_FRET,
+  replaceFrets,
 } from '../../formats/tab';
 import {retuneColumns} from '../../formats/tab_retuning';
 import {areTuningsEqual} from '../../formats/tunings';
@@ -222,9 +223,7 @@ export class TabEditor {
     const {selectedColumn, selection} = this.draft;
     const frets = [...selectedColumn.frets];
     frets[selection.stringIndex] = fret;
-    // A technique goes with the last fret that it applied to.
-    const technique = frets.some(isFretted) ? selectedColumn.technique : null;
-    this.updateSelectedColumn({frets, technique});
+    this.updateSelectedColumn(replaceFrets(selectedColumn, frets));
   }
 
   setField(name, value) {

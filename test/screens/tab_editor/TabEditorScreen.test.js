@@ -9,11 +9,22 @@ import {
 import {
   buildColumn,
   buildColumns,
+  buildTab,
   buildTabText,
   TAB_PATH,
 } from '../../support/tab_fixtures';
 
 const SHORT_TAB_TEXT = buildTabText({columns: [buildColumn(), buildColumn()]});
+const HIGH_CHORD_TAB_TEXT = buildTabText({
+  columns: [buildColumn({1: 5, 2: 5, 3: 7})],
+});
+const SHEET_CLOSE_MS = 1000;
+
+async function pickBassTuning() {
+  await pressLabel(/^Tuning/);
+  await pressLabel(/^Bass/);
+  await advanceTime(SHEET_CLOSE_MS);
+}
 
 async function readSavedTab(files) {
   await advanceTime(1000);
@@ -66,6 +77,49 @@ describe('the tab editor', () => {
     fireEvent.press(screen.getByText('Capo 2'));
 
     expect((await readSavedTab(files)).capo).toBe(2);
+  });
+
+  it('asks before a tuning with fewer strings drops frets', async () => {
+    const {device, files} = await renderTabEditor(HIGH_CHORD_TAB_TEXT);
+
+    await pickBassTuning();
+    expect(device.Alert.current.message).toMatch(/removes 2 frets/);
+    await act(async () => device.Alert.pressButton('Change tuning'));
+
+    expect((await readSavedTab(files)).columns[0].frets).toEqual([
+      7,
+      null,
+      null,
+      null,
+    ]);
+  });
+
+  it('keeps the tab when that question is cancelled', async () => {
+    const {device, files} = await renderTabEditor(HIGH_CHORD_TAB_TEXT);
+
+    await pickBassTuning();
+    await act(async () => device.Alert.pressButton('Cancel'));
+
+    expect(await readSavedTab(files)).toEqual(JSON.parse(HIGH_CHORD_TAB_TEXT));
+  });
+
+  it('saves a custom tuning', async () => {
+    const {files} = await renderTabEditor(SHORT_TAB_TEXT);
+
+    for (const label of [
+      /^Tuning/,
+      /^Custom/,
+      /^Lower string 1/,
+      'Add low string',
+      'Save',
+    ]) {
+      await pressLabel(label);
+    }
+    await advanceTime(SHEET_CLOSE_MS);
+
+    expect((await readSavedTab(files)).tuning.join(' ')).toBe(
+      'Eb4 B3 G3 D3 A2 E2 B1',
+    );
   });
 
   it('stops playback on Done', async () => {
@@ -121,6 +175,16 @@ describe('the tab chip', () => {
 
     expect(
       screen.getByText(/Tap to write the riff/, {includeHiddenElements: true}),
+    ).toBeOnTheScreen();
+  });
+
+  it('starts its preview at the first bar with a fret', async () => {
+    const columns = [...buildTab().columns, buildColumn({1: 17})];
+
+    await renderTabChip(buildTabText({columns}));
+
+    expect(
+      screen.getByText('17', {includeHiddenElements: true}),
     ).toBeOnTheScreen();
   });
 
