@@ -1,8 +1,12 @@
+// Runs the formats and stores on Hermes, which lacks some of what Jest's Node has.
 import {runMain} from './runtime';
-import {createTestApp} from '../support/create_test_app';
+import * as checks from './smoke_checks';
 
 runMain(async () => {
-  const {storageRoot} = await createTestApp({platform: 'android'});
-  await storageRoot.writeText('a/b.md', 'é');
-  console.log(await storageRoot.readText('a/b.md'));
+  for (const platform of ['ios', 'android']) {
+    for (const [name, runCheck] of Object.entries(checks)) {
+      await runCheck(platform);
+      console.log(`ok ${platform} ${name}`);
+    }
+  }
 });
