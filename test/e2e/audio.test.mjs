@@ -186,3 +186,26 @@ test('a backdrop tap and a swipe do not end a recording', async testContext => {
   await getButton(page, 'Stop').click();
   await getButton(page, 'Play Recording').waitFor();
 });
+
+test('a new recording plays', async testContext => {
+  const {page} = await openApp(testContext, NO_ANIMATION);
+  await page.evaluate(() => {
+    const {prototype} = window.HTMLMediaElement;
+    const {play} = prototype;
+    prototype.play = function () {
+      window.playedElement = this;
+      return play.call(this);
+    };
+  });
+  await getButton(page, 'Record an idea').click();
+  await waitForElapsedSeconds(page, 1);
+  await getButton(page, 'Stop').click();
+
+  await getButton(page, 'Play Recording').click();
+
+  await waitUntil(async () =>
+    assert.ok(
+      await page.evaluate(() => window.playedElement.played.end(0) > 0),
+    ),
+  );
+});
