@@ -7,7 +7,7 @@ const FIELD_NAMES = ['id', 'title', 'createdAt'];
 
 // Captures the opening delimiter line, the YAML and the closing delimiter line.
 const BLOCK_PATTERN =
-  /^(\uFEFF?---[ \t]*\r?\n)([^]*?\n)((?:---|\.\.\.)[ \t]*(?:\r?\n|$))/;
+  /^(\uFEFF?---[ \t]*(?:\r\n?|\n))([^]*?[\r\n])((?:---|\.\.\.)[ \t]*(?:\r\n?|\n|$))/;
 
 /** Returns null unless `yaml` is a mapping. Every scalar stays a string. */
 function parseMapping(yaml) {
@@ -22,7 +22,7 @@ function parseMapping(yaml) {
 
 /** Returns the first line ending of `text`, or "\n" if it has none. */
 export function getLineEnding(text) {
-  return /\r?\n/.exec(text)?.[0] ?? '\n';
+  return /\r\n?|\n/.exec(text)?.[0] ?? '\n';
 }
 
 function formatMapping(mapping, lineEnding) {
@@ -44,15 +44,16 @@ export function parseNoteText(text) {
 }
 
 export function joinNoteText({header, body}) {
-  const isHeaderUnterminated = /[^\n\uFEFF]$/.test(header);
+  const isHeaderUnterminated = /[^\r\n\uFEFF]$/.test(header);
   const separator = isHeaderUnterminated && body ? getLineEnding(header) : '';
   return header + separator + body;
 }
 
 function setEntry(yaml, name, value, lineEnding) {
+  const restOfLine = '.*(?:\\r\\n?|\\n)';
   // An entry is its key's line and the indented or list item lines after it.
   const entryPattern = new RegExp(
-    `^["']?${name}["']?[ \\t]*:(?=\\s).*\\r?\\n(?:\\s*[ \\t]\\S.*\\r?\\n|- .*\\r?\\n)*`,
+    `^["']?${name}["']?[ \\t]*:(?=\\s)${restOfLine}(?:(?:\\s*[ \\t]\\S|- )${restOfLine})*`,
     'gm',
   );
   const entry = formatMapping({[name]: value}, lineEnding);

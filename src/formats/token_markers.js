@@ -31,10 +31,10 @@ export function insertTokenMarker(body, token, afterToken) {
   const marker = formatTokenMarker(token);
   const lineEnding = getLineEnding(body);
   const anchor = afterToken ? body.indexOf(formatTokenMarker(afterToken)) : -1;
-  const lineEnd = anchor === -1 ? -1 : body.indexOf('\n', anchor);
-  const position = lineEnd === -1 ? body.length : lineEnd + 1;
+  const lineEnd = anchor === -1 ? -1 : body.indexOf(lineEnding, anchor);
+  const position = lineEnd === -1 ? body.length : lineEnd + lineEnding.length;
   const head = body.slice(0, position);
-  const line = head.endsWith('\n')
+  const line = /[\r\n]$/.test(head)
     ? marker + lineEnding
     : (head && lineEnding) + marker;
   return head + line + body.slice(position);

@@ -23,6 +23,7 @@ describe('parseNoteText', () => {
   it.each([
     ['a byte order mark', '\uFEFF---\ntitle: Low Tide\n---\n# Verse'],
     ['CRLF line endings', '---\r\ntitle: Low Tide\r\n---\r\n# Verse'],
+    ['CR line endings', '---\rtitle: Low Tide\r---\r# Verse'],
     ['spaces after the delimiters', '--- \ntitle: Low Tide\n---\t\n# Verse'],
     ['a closing "..."', '---\ntitle: Low Tide\n...\n# Verse'],
     ['a repeated key', '---\ntitle: Old\ntitle: Low Tide\n---\n# Verse'],
@@ -86,6 +87,14 @@ describe('setHeaderFields', () => {
     expect(retitle(`---\n${entry}\n# kept\ntake: 007\n---\n`, 'New')).toBe(
       '---\ntitle: New\n# kept\ntake: 007\n---\n',
     );
+  });
+
+  it.each(['\r\n', '\r'])('keeps the line ending %j', lineEnding => {
+    const text = ['---', 'title: Old', '', 'take:  007', '---', 'Frost'].join(
+      lineEnding,
+    );
+
+    expect(retitle(text, 'New')).toBe(text.replace('Old', 'New'));
   });
 
   it('keeps the other values of a flow mapping', () => {

@@ -19,6 +19,7 @@ it.each([
   ['', TAB_MARKER],
   ['a', `a\n${TAB_MARKER}`],
   ['a\r\n', `a\r\n${TAB_MARKER}\r\n`],
+  ['a\r', `a\r${TAB_MARKER}\r`],
 ])('appends a marker to %j on its own line', (body, expected) => {
   expect(insertTokenMarker(body, TAB)).toBe(expected);
 });
