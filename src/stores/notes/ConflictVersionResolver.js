@@ -6,20 +6,31 @@ export class ConflictVersionResolver {
   /** Prevents a second copy of a version that iCloud failed to resolve. */
   copiedTexts = new Set();
 
-  constructor({storageRoot, noteIndex, noteCreator, messageStore}) {
+  constructor({storageRoot, noteFiles, noteIndex, noteCreator, messageStore}) {
     this.storageRoot = storageRoot;
+    this.noteFiles = noteFiles;
     this.noteIndex = noteIndex;
     this.noteCreator = noteCreator;
     this.messageStore = messageStore;
   }
 
-  /** Call it after a scan, inside NoteFiles.runExclusive. Never rejects. */
-  async resolveAll() {
-    const entries = this.noteIndex.listing.notes.filter(
-      entry => entry.hasConflicts && entry.isDownloaded,
+  /**
+   * Call it after a scan. Never rejects. An export can wait for the network, so
+   * this has its own queue, and saves continue meanwhile.
+   */
+  resolveAll() {
+    return this.storageRoot.runExclusive('conflict-versions', () =>
+      this.resolveListedNotes(),
     );
-    for (const {path} of entries) {
-      const note = this.noteIndex.notes.find(each => each.path === path);
+  }
+
+  async resolveListedNotes() {
+    const conflictedNotes = this.noteIndex.listing.notes
+      .filter(entry => entry.hasConflicts && entry.isDownloaded)
+      .flatMap(({path}) =>
+        this.noteIndex.notes.filter(note => note.path === path),
+      );
+    for (const note of conflictedNotes) {
       // iCloud keeps an unresolved version, so the next scan tries again.
       await this.resolveVersions(note).catch(() =>
         this.messageStore.showToast(
@@ -44,7 +55,9 @@ export class ConflictVersionResolver {
 
   async copyVersion(note, content) {
     const title = createConflictTitle(content.fields.title ?? note.title);
-    const copy = await this.noteCreator.createCopy(note, title, content);
+    const copy = await this.noteFiles.runExclusive(() =>
+      this.noteCreator.createCopy(note, title, content),
+    );
     this.messageStore.showToast(
       `“${note.title}” changed on two devices. The other version is “${copy.note.title}”.`,
     );

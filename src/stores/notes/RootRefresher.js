@@ -24,6 +24,9 @@ export class RootRefresher {
       .catch(() => {});
     await this.refreshDocuments();
     await this.rescanEmitter.emit();
+    if (this.noteIndex.status === 'ready') {
+      await this.conflictResolver.resolveAll();
+    }
   }
 
   async scanAndCleanUp() {
@@ -35,7 +38,6 @@ export class RootRefresher {
       listing.temporaryFiles,
       this.launchedAt,
     );
-    await this.conflictResolver.resolveAll();
   }
 
   async refreshDocuments() {

@@ -1,4 +1,4 @@
-import {createICloudApp} from '../../support/icloud_app';
+import {createICloudApp, holdOperation} from '../../support/icloud_app';
 import {
   failOperation,
   findNote,
@@ -184,6 +184,19 @@ describe('a conflict version', () => {
       title: 'Ferry (conflict)',
       body: 'other device',
     });
+  });
+
+  it('does not delay a save while it downloads', async () => {
+    const app = await createConflictVersion(OTHER_TEXT);
+    const noteDocument = await openNoteAt(app, 'ferry.md');
+    const heldExport = holdOperation(app.device.fs, 'exportConflictVersions');
+    app.noteStore.rescan();
+    await heldExport;
+
+    noteDocument.setBody('typed meanwhile');
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(app.iCloudFiles.readText('ferry.md')).toMatch(/typed meanwhile$/);
   });
 
   it('is dropped when it equals the file', async () => {
