@@ -77,7 +77,8 @@ export class RootMover {
       await this.moveFile(step);
     }
     for (const {sourcePath} of directories.reverse()) {
-      await this.removeIfEmpty(sourcePath);
+      // The files have arrived, and iOS can refuse to remove its Documents/Inbox.
+      await this.removeIfEmpty(sourcePath).catch(() => {});
     }
   }
 

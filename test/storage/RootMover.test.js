@@ -1,4 +1,5 @@
 import {createICloudApp, readAllFiles} from '../support/icloud_app';
+import {failOperation} from '../support/note_helpers';
 
 const ID = '7c9e6679-7425-40de-944b-e07fc1f90ae7';
 const TAB_PATH = `media/${ID}.tab.json`;
@@ -35,6 +36,17 @@ describe.each(['icloud', 'local'])('a move to %s', destination => {
     expect(readAllFiles(target)).toEqual(files);
     expect(source.listPaths()).toEqual([]);
     expect(source.exists('One')).toBe(false);
+  });
+
+  it('finishes when an emptied directory cannot be removed', async () => {
+    const {device, locationStore, moveFiles} = await createApp({
+      'Inbox/a.md': 'a',
+    });
+    failOperation(device, 'unlink', '/Inbox');
+
+    await moveFiles();
+
+    expect(locationStore.status).toBe('normal');
   });
 
   it('takes an empty directory', async () => {
