@@ -27,8 +27,7 @@ export function createNoteServices(device, services) {
   parts.openDocuments = new OpenDocuments(parts);
   parts.conflictResolver = new ConflictVersionResolver(parts);
   parts.refresher = new RootRefresher(parts);
-  const mediaStore = new MediaStore(parts);
-  const noteStore = new NoteStore({...parts, mediaStore});
+  const noteStore = new NoteStore(parts);
 
   lifecycle.onLeaveForeground(() => parts.openDocuments.saveAll());
   lifecycle.onForeground(() => noteStore.rescan());
@@ -38,7 +37,11 @@ export function createNoteServices(device, services) {
   );
   storageRoot.onChange(() => noteStore.rescan());
 
-  return {noteStore, mediaStore, directoryStore: new DirectoryStore(parts)};
+  return {
+    noteStore,
+    mediaStore: new MediaStore(parts),
+    directoryStore: new DirectoryStore(parts),
+  };
 }
 
 /** Resolves once the first notes can be shown. Indexing continues afterwards. */

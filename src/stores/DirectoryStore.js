@@ -47,7 +47,7 @@ export class DirectoryStore {
 
   /** {path, name, depth, createdAt, noteCount} in tree order, without the root. */
   get directories() {
-    const noteCounts = countNotes(this.noteIndex.notes);
+    const noteCounts = countNotes(this.noteIndex.noteSet);
     return (this.noteIndex.listing?.directories ?? [])
       .map(({path, name, createdAt}) => ({
         path,

@@ -59,6 +59,11 @@ export class LocationStore {
       : 'local';
   }
 
+  /** Whether files are moving, during which nothing can be read or saved. */
+  get isAccessPaused() {
+    return this.progress?.phase === 'move';
+  }
+
   /** Opens the storage root. An unfinished move resumes in the background. */
   async start() {
     await this.journal.load();
@@ -175,6 +180,8 @@ export class LocationStore {
       if (!(await mover.downloadFiles())) {
         return;
       }
+      // Input stops here, before changeDriver saves the pending edits.
+      setProgress({phase: 'move', doneCount: 0, totalCount: 0});
       await this.journal.write({moveDestination: destination});
       const isStored = await this.settingsStore.update({
         storageLocation: destination,

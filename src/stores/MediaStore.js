@@ -1,5 +1,4 @@
 import {compareShallow, computed, makeObservable} from 'mobx';
-import {MAX_NOTE_BYTES} from '../formats/note_content';
 import {formatTokenMarker, MEDIA_DIRECTORY} from '../formats/tokens';
 import {withUserMessage} from '../utils/app_errors';
 import {Emitter} from '../utils/emitter';
@@ -132,7 +131,7 @@ export class MediaStore {
     const hasUncheckedNotes =
       status === 'error' ||
       listing.unreadablePaths.some(path => path !== MEDIA_DIRECTORY) ||
-      [...indexer.failedNotes].some(note => note.entry.size <= MAX_NOTE_BYTES);
+      [...indexer.failedNotes].some(note => !note.isOversized);
     if (hasUncheckedNotes) {
       throw new AppError(
         'media references are unknown because a note is unreadable',

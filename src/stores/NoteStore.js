@@ -18,7 +18,6 @@ export class NoteStore {
     this.noteImporter = collaborators.noteImporter;
     this.openDocuments = collaborators.openDocuments;
     this.refresher = collaborators.refresher;
-    this.mediaStore = collaborators.mediaStore;
   }
 
   /** 'loading', 'ready' or 'error'. */
@@ -33,6 +32,11 @@ export class NoteStore {
   /** Every note, newest first, including those that have not been read yet. */
   get notes() {
     return this.noteIndex.notes;
+  }
+
+  /** The same notes as a Set, which a save does not replace. */
+  get noteSet() {
+    return this.noteIndex.noteSet;
   }
 
   /** Also finds an open note whose file is gone. */
@@ -115,9 +119,13 @@ export class NoteStore {
     });
   }
 
-  /** Inserts the marker of `token`, and resolves to whether it was saved. */
+  /**
+   * Inserts the marker of `token`, and resolves to whether it was saved. Without
+   * `afterToken` it goes to the caret, which a conflict can have moved to a copy.
+   */
   addToken(note, token, {afterToken} = {}) {
-    return this.withDocument(note, async noteDocument => {
+    const target = afterToken ? note : this.openDocuments.getEditedNote(note);
+    return this.withDocument(target, async noteDocument => {
       noteDocument.assertEditable();
       await noteDocument.insertToken(token, {afterToken});
       return noteDocument.save();
@@ -184,24 +192,18 @@ export class NoteStore {
     return name.title;
   }
 
-  /** Resolves to {keptMediaCount}: the media files that other notes still use. */
-  async deleteNote(note, {shouldDeleteMedia = false} = {}) {
-    const noteDocument = this.openDocuments.findDocument(note);
-    await noteDocument?.flushEdits();
-    const tokens = await withUserMessage(
+  /** Keeps the note's media, and resolves to its tokens, saved or not. */
+  async deleteNote(note) {
+    await this.openDocuments.findDocument(note)?.flushEdits();
+    return withUserMessage(
       this.noteFiles.runExclusive(() => this.deleteFile(note)),
       'Couldn’t delete the note.',
     );
-    const keptMediaCount = shouldDeleteMedia
-      ? await this.mediaStore.deleteUnreferencedMedia(tokens)
-      : 0;
-    return {keptMediaCount};
   }
 
-  /** Resolves to the tokens that the note had, saved or not. */
   async deleteFile(note) {
     const noteDocument = this.openDocuments.findDocument(note);
-    if (this.notes.includes(note)) {
+    if (this.noteSet.has(note)) {
       await this.storageRoot.remove(note.path);
       this.noteIndex.recordRemoval(note);
     }

@@ -8,7 +8,7 @@ import {
 } from 'mobx';
 import {toPlainText} from '../formats/markdown/plain_text';
 import {findExcerpt} from '../formats/search/excerpt';
-import {extractTerms} from '../formats/search/folding';
+import {foldText} from '../formats/search/folding';
 import {InvertedIndex} from '../formats/search/InvertedIndex';
 
 const BATCH_DURATION_MS = 8;
@@ -33,8 +33,8 @@ export class SearchStore {
       isBatchScheduled: observableRef,
     });
     reaction(
-      () => noteStore.notes,
-      notes => this.syncNotes(notes),
+      () => noteStore.noteSet,
+      noteSet => this.syncNotes(noteSet),
     );
   }
 
@@ -81,17 +81,16 @@ export class SearchStore {
     return this.records;
   }
 
-  syncNotes(notes) {
-    const currentNotes = new Set(notes);
+  syncNotes(noteSet) {
     this.records.forEach((record, note) => {
-      if (!currentNotes.has(note)) {
+      if (!noteSet.has(note)) {
         record.stopObserving();
         this.index.removeText(record.id);
         this.records.delete(note);
       }
     });
     this.pendingNotes = new Set(
-      notes.filter(
+      this.noteStore.notes.filter(
         note => this.pendingNotes.has(note) || !this.records.has(note),
       ),
     );
@@ -101,18 +100,29 @@ export class SearchStore {
   scheduleBatch() {
     if (!this.isBatchScheduled && this.pendingNotes.size > 0) {
       this.isBatchScheduled = true;
-      setTimeout(() => runInAction(() => this.indexBatch()), 0);
+      const [nextNote] = this.pendingNotes;
+      when(
+        () => !this.isAwaitingRead(nextNote),
+        () => setTimeout(() => runInAction(() => this.indexBatch()), 0),
+      );
     }
+  }
+
+  /** Indexing such a note now would mean indexing it twice. */
+  isAwaitingRead(note) {
+    return (
+      !note.isIndexed && note.isDownloaded && !this.noteStore.isIndexComplete
+    );
   }
 
   indexBatch() {
     const deadline = Date.now() + BATCH_DURATION_MS;
     for (const note of this.pendingNotes) {
-      this.pendingNotes.delete(note);
-      this.indexNote(note);
-      if (Date.now() >= deadline) {
+      if (Date.now() >= deadline || this.isAwaitingRead(note)) {
         break;
       }
+      this.pendingNotes.delete(note);
+      this.indexNote(note);
     }
     this.idsByNoteList = new WeakMap();
     this.recordsAtom.reportChanged();
@@ -128,7 +138,7 @@ export class SearchStore {
     const lines = [toPlainText(note.body), ...this.getMediaNames(note)];
     const text = lines.join('\n');
     this.records.set(note, {
-      id: this.index.addText(extractTerms(`${note.title}\n${text}`)),
+      id: this.index.addText(foldText(`${note.title}\n${text}`)),
       text,
       stopObserving: previous?.stopObserving ?? this.observeNote(note),
     });

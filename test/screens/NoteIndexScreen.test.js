@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {MAX_NOTE_BYTES} from '../../src/formats/note_content';
 import {failWrites} from '../fakes/fs';
 import {
   chooseRowAction,
@@ -69,6 +70,12 @@ describe('rows', () => {
     expect(queryRow(/^Ferry, Couldn’t read this note/)).toBeOnTheScreen();
   });
 
+  it('say when a note is over the size limit', async () => {
+    await renderApp({files: {'Ferry.md': 'a'.repeat(MAX_NOTE_BYTES + 1)}});
+
+    expect(queryRow(/^Ferry, Over the 2 MB limit,/)).toBeOnTheScreen();
+  });
+
   it('say when a note is only in iCloud', async () => {
     await createICloudApp({
       createApp: renderApp,
@@ -100,6 +107,18 @@ describe('"New note"', () => {
     await pressByRole('button', 'New note');
 
     expect(messageStore.toast.text).toMatch(/^Couldn’t create/);
+  });
+});
+
+it('records an idea into the listed directory', async () => {
+  const {noteStore} = await renderDirectory('Songs', {'Songs/Ferry.md': ''});
+
+  await pressByRole('button', 'Record an idea');
+  await pressByRole('button', 'Stop');
+
+  expect(noteStore.notes[0]).toMatchObject({
+    directoryPath: 'Songs',
+    recordingIds: [expect.any(String)],
   });
 });
 

@@ -33,6 +33,17 @@ it.each([
   expect(screen.getByLabelText(`${title}, ${option}`)).toBeOnTheScreen();
 });
 
+it('imports the file that the user picks', async () => {
+  const {device, noteStore} = await renderSettings();
+  device.filePicker.content = 'Salt on the window';
+
+  await pressByRole('button', 'Import a file');
+
+  expect(noteStore.notes.map(note => note.body)).toEqual([
+    'Salt on the window',
+  ]);
+});
+
 describe('orphan media', () => {
   async function chooseOrphanAction(title) {
     const app = await renderSettings({

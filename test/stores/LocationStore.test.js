@@ -90,6 +90,7 @@ describe('switching', () => {
     expect(steps).toMatchObject([
       null,
       {phase: 'prepare'},
+      {phase: 'move', totalCount: 0},
       {phase: 'move', doneCount: 0, totalCount: 2},
       {phase: 'move', doneCount: 1, totalCount: 2},
       null,

@@ -219,10 +219,11 @@ it('sounds in the order loop, record, loop', async () => {
 });
 
 it('stops when the recording is deleted', async () => {
-  const {playbackStore, noteStore, device} = await startLoop();
+  const {playbackStore, noteStore, mediaStore, device} = await startLoop();
   await noteStore.waitForIndex();
+  const tokens = await noteStore.deleteNote(noteStore.notes[0]);
 
-  await noteStore.deleteNote(noteStore.notes[0], {shouldDeleteMedia: true});
+  await mediaStore.deleteUnreferencedMedia(tokens);
 
   expect(playbackStore.status).toBe('idle');
   expect(getAudibleOutputs(device)).toEqual([]);

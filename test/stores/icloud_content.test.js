@@ -5,6 +5,7 @@ import {STANDARD_TUNING} from '../../src/formats/tunings';
 import {buildM4a} from '../fakes/audio/m4a_file';
 import {failWrites} from '../fakes/fs';
 import {createICloudApp, holdOperation} from '../support/icloud_app';
+import {deleteNoteAndMedia} from '../support/note_helpers';
 
 const AUDIO_ID = '7c9e6679-7425-40de-944b-e07fc1f90ae7';
 const TAB_ID = '0b0e7a52-3c1d-4f6e-9a55-1f2d3c4b5a69';
@@ -125,7 +126,7 @@ describe.each([
     await app.noteStore.rescan();
     const note = app.noteStore.notes.find(({path}) => path === 'ferry.md');
 
-    await app.noteStore.deleteNote(note, {shouldDeleteMedia: true});
+    await deleteNoteAndMedia(app, note);
 
     expect(app.iCloudFiles.exists(AUDIO_PATH)).toBe(true);
   });

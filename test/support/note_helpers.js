@@ -71,3 +71,8 @@ export function failOperation(device, operation, pathSuffix = '') {
     }
   };
 }
+
+/** Does what "Delete note and files" does. Resolves to the count of kept media. */
+export async function deleteNoteAndMedia({noteStore, mediaStore}, note) {
+  return mediaStore.deleteUnreferencedMedia(await noteStore.deleteNote(note));
+}

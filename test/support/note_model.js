@@ -3,6 +3,7 @@ import {joinPath} from '../../src/utils/paths';
 import {failWrites} from '../fakes/fs';
 import {createTestApp} from './create_test_app';
 import {
+  deleteNoteAndMedia,
   formatNoteFile,
   RECORDING_MARKER,
   RECORDING_PATH,
@@ -115,7 +116,7 @@ export class NoteModel {
       this.noteDocuments = this.noteDocuments.filter(
         each => each.note !== note,
       );
-      await noteStore.deleteNote(note, {shouldDeleteMedia: true});
+      await deleteNoteAndMedia(this.app, note);
     }
   }
 

@@ -10,7 +10,7 @@ import {useServices} from '../services_context';
 export function useDirectoryTree() {
   const {noteStore, directoryStore} = useServices();
   const {directories} = directoryStore;
-  const noteCount = noteStore.notes.length;
+  const noteCount = noteStore.noteSet.size;
   return [
     {path: '', name: 'Notes', depth: 0, noteCount},
     ...directories.map((directory, index) => ({

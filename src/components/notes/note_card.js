@@ -36,6 +36,9 @@ function usePreviewLine(note, terms) {
   if (!note.isIndexed && !note.isDownloaded) {
     return 'In iCloud. Tap to download.';
   }
+  if (note.isOversized) {
+    return 'Over the 2 MB limit';
+  }
   if (!note.isIndexed) {
     return noteStore.isIndexComplete ? 'Couldn’t read this note' : 'Loading…';
   }

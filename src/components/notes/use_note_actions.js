@@ -43,7 +43,7 @@ function buildDeletionDialog(note) {
 
 /** Returns what the user can do to a note, each with its prompt and messages. */
 export function useNoteActions() {
-  const {noteStore, messageStore, dialogs} = useServices();
+  const {noteStore, mediaStore, messageStore, dialogs} = useServices();
   const {getNoteShareActions} = useShareActions();
   const {pickDirectory} = useDirectoryActions();
   const showSheet = useShowSheet();
@@ -74,6 +74,19 @@ export function useNoteActions() {
     }
   }
 
+  async function deleteMedia(tokens) {
+    try {
+      const keptCount = await mediaStore.deleteUnreferencedMedia(tokens);
+      if (keptCount > 0) {
+        messageStore.showToast(
+          `Kept ${formatCount(keptCount, 'file')} used in another note.`,
+        );
+      }
+    } catch (error) {
+      messageStore.showError(error, 'Couldn’t delete the note’s files.');
+    }
+  }
+
   /** Resolves to whether the note was deleted. */
   async function deleteNote(note) {
     const options = await dialogs.choose(buildDeletionDialog(note));
@@ -81,11 +94,10 @@ export function useNoteActions() {
       return false;
     }
     try {
-      const {keptMediaCount} = await noteStore.deleteNote(note, options);
-      if (options.shouldDeleteMedia && keptMediaCount > 0) {
-        messageStore.showToast(
-          `Kept ${formatCount(keptMediaCount, 'file')} used in another note.`,
-        );
+      const tokens = await noteStore.deleteNote(note);
+      if (options.shouldDeleteMedia) {
+        // Not awaited: the deleted note's editor saves nothing, so it must close now.
+        deleteMedia(tokens);
       }
       return true;
     } catch (error) {

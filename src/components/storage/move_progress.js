@@ -1,13 +1,11 @@
 import {StyleSheet, View} from 'react-native';
 import {LOCATION_NAMES} from '../../stores/location_messages';
-import {createStyleHook} from '../../theme/theme_context';
 import {AppText} from '../controls/app_text';
 import {Button} from '../controls/button';
 import {ProgressBar} from '../controls/progress_bar';
 
-/** The row of a Card that shows the location store's `progress`. */
+/** Shows the location store's `progress`. */
 export function MoveProgress({progress, onCancel}) {
-  const styles = useStyles();
   const {destination, phase, doneCount, totalCount} = progress;
   const label = {
     prepare: 'Getting ready…',
@@ -37,16 +35,9 @@ export function MoveProgress({progress, onCancel}) {
   );
 }
 
-const useStyles = createStyleHook(colors => ({
-  row: {
-    paddingHorizontal: 16,
-    paddingTop: 12,
-    paddingBottom: 16,
-    gap: 8,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopColor: colors.border,
-  },
+const styles = StyleSheet.create({
+  row: {gap: 8},
   texts: {flexDirection: 'row', gap: 12},
   label: {flex: 1},
   cancel: {alignSelf: 'flex-end', marginRight: -8, marginBottom: -12},
-}));
+});

@@ -2,6 +2,7 @@ import Cloud from 'lucide-react-native/icons/cloud';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
+import {createStyleHook} from '../../theme/theme_context';
 import {AppText} from '../controls/app_text';
 import {Card} from '../layout/card';
 import {ListRow} from '../layout/list_row';
@@ -9,18 +10,9 @@ import {useServices} from '../services_context';
 import {MoveProgress} from './move_progress';
 import {useSwitchLocation} from './use_switch_location';
 
-function getFootnote({
-  isICloudSupported,
-  isICloudAvailable,
-  location,
-  status,
-  progress,
-}) {
+function getFootnote({isICloudSupported, isICloudAvailable, location, status}) {
   if (!isICloudSupported) {
     return 'Find your notes in the Files app, under Riffleaf.';
-  }
-  if (progress) {
-    return 'If the move is interrupted, no file is lost.';
   }
   if (status === 'fallback') {
     return 'Sign in to iCloud in the Settings app to see the notes you keep there.';
@@ -35,6 +27,7 @@ function getFootnote({
 
 export const StorageLocationCard = observer(function StorageLocationCard() {
   const {locationStore} = useServices();
+  const styles = useStyles();
   const switchLocation = useSwitchLocation();
   const {isICloudSupported, isICloudAvailable, location, progress} =
     locationStore;
@@ -59,11 +52,13 @@ export const StorageLocationCard = observer(function StorageLocationCard() {
             onPress={() => switchLocation('icloud')}
           />
         )}
-        {isMoving && (
-          <MoveProgress
-            progress={progress}
-            onCancel={() => locationStore.cancelMove()}
-          />
+        {isMoving && !locationStore.isAccessPaused && (
+          <View style={styles.progress}>
+            <MoveProgress
+              progress={progress}
+              onCancel={() => locationStore.cancelMove()}
+            />
+          </View>
         )}
       </Card>
       <AppText variant="caption" color="textSecondary" style={styles.footnote}>
@@ -73,6 +68,12 @@ export const StorageLocationCard = observer(function StorageLocationCard() {
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
+  progress: {
+    padding: 16,
+    paddingTop: 12,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
+  },
   footnote: {marginTop: 6, marginHorizontal: 4},
-});
+}));

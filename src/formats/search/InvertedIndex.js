@@ -17,12 +17,18 @@ export class InvertedIndex {
   /** How many removed ids the lists still hold. */
   removedCount = 0;
 
-  /** Adds a text by its distinct `words`, and returns its id. */
-  addText(words) {
+  /** Adds `foldedText`, and returns its id. */
+  addText(foldedText) {
     const id = this.nextId++;
     this.liveIds.add(id);
+    // Much faster than a regular expression on Hermes. Other whitespace can stay
+    // inside a word, since terms match substrings.
+    const words = foldedText.split('\n').join(' ').split(' ');
     words.forEach(text => {
       const word = this.words.get(text) ?? this.createWord(text);
+      if (word.ids[word.ids.length - 1] === id) {
+        return;
+      }
       word.ids.push(id);
       for (let index = 0; index < word.grams.length; index++) {
         const {ids} = word.grams[index];

@@ -67,7 +67,11 @@ const OrphanMediaContent = observer(function OrphanMediaContent() {
       <EmptyState
         icon={FileQuestion}
         title="Can’t tell yet"
-        message="Some notes aren’t downloaded or couldn’t be read, and any recording or tab might be in one of them. Open those notes, then come back."
+        message={
+          mediaStore.isMoveUnfinished
+            ? 'Some notes haven’t finished moving, and any recording or tab might be in one of them.'
+            : 'Some notes aren’t downloaded or couldn’t be read, and any recording or tab might be in one of them. Open those notes, then come back.'
+        }
       />
     );
   }

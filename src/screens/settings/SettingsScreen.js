@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {observer} from 'mobx-react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {SegmentedControl} from '../../components/controls/segmented_control';
@@ -28,6 +29,10 @@ export const SettingsScreen = observer(function SettingsScreen({navigation}) {
   const {theme, defaultTuning, recordingQuality} = settingsStore.values;
   const {importPickedFile} = useImportActions();
   const showSheet = useShowSheet();
+  // This screen stays mounted, and counting walks every note after each save.
+  const orphanCount = useIsFocused()
+    ? mediaStore.orphanTokens?.length
+    : undefined;
 
   async function chooseSetting(name, Content, props) {
     const value = await showSheet(Content, props);
@@ -75,7 +80,7 @@ export const SettingsScreen = observer(function SettingsScreen({navigation}) {
             />
             <ListRow
               title="Unused recordings and tabs"
-              value={mediaStore.orphanTokens?.length}
+              value={orphanCount}
               onPress={() => navigation.navigate('OrphanMedia')}
             />
           </Card>

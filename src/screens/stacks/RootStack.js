@@ -7,6 +7,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {RecordingPresenter} from '../../components/recording/recording_presenter';
 import {ImportPresenter} from '../../components/share/import_presenter';
 import {SheetHost} from '../../components/sheets/sheet_host';
+import {MovePresenter} from '../../components/storage/move_presenter';
 import {PALETTES} from '../../theme/colors';
 import {useThemeName} from '../../theme/theme_context';
 import {NoteEditorScreen} from '../editor/NoteEditorScreen';
@@ -53,6 +54,7 @@ export function RootStack() {
         </Stack.Navigator>
         <RecordingPresenter />
         <ImportPresenter />
+        <MovePresenter />
       </SheetHost>
     </NavigationContainer>
   );

@@ -1,4 +1,5 @@
 import {createAtom} from 'mobx';
+import {MAX_NOTE_BYTES} from '../../formats/note_content';
 import {getFileStem} from '../../formats/note_names';
 import {getBaseName, getParentPath} from '../../utils/paths';
 
@@ -58,6 +59,10 @@ export class Note {
   get isDownloaded() {
     this.locationAtom.reportObserved();
     return this.currentEntry.isDownloaded;
+  }
+
+  get isOversized() {
+    return this.entry.size > MAX_NOTE_BYTES;
   }
 
   get isIndexed() {

@@ -27,6 +27,8 @@ export class NoteDocument {
   committedTitle = null;
   isRenameRequested = false;
   isDeleted = false;
+  /** The notes that this document has left for a conflict copy. */
+  previousNotes = new Set();
   editor = null;
   /** Whether the editor has reported an edit that `body` does not have yet. */
   hasUnflushedEdits = false;
@@ -218,6 +220,7 @@ export class NoteDocument {
 
   /** Switches to a conflict copy, given as NoteCreator.createNote's result. */
   continueInCopy({note, file, copiedTabIds}) {
+    this.previousNotes.add(this.note);
     this.note = note;
     this.markSaved(file, file.content, note.title);
     this.markRenamed(this.title);

@@ -35,6 +35,8 @@ export class NoteIndex {
   status = 'loading';
   /** Newest first. */
   notes = [];
+  /** The same notes, for observers that must not rerun when a save reorders them. */
+  noteSet = new Set();
   /** The result of the last successful scanRoot. */
   listing = null;
   /** The open notes, which keep their identity while their file is away. */
@@ -49,6 +51,7 @@ export class NoteIndex {
     makeObservable(this, {
       status: observableRef,
       notes: observableRef,
+      noteSet: observableRef,
       listing: observableRef,
       isEveryNoteRead: computed,
       reconcileEntries: action,
@@ -80,7 +83,7 @@ export class NoteIndex {
 
   /** Throws for a deleted note, whose path may belong to another one by now. */
   assertListed(note) {
-    if (!this.notes.includes(note)) {
+    if (!this.noteSet.has(note)) {
       throw new AppError(
         `no note at path ${note.path}`,
         'This note was moved or deleted.',
@@ -174,12 +177,17 @@ export class NoteIndex {
     return notes;
   }
 
+  setNotes(notes) {
+    this.notes = notes;
+    this.noteSet = new Set(notes);
+  }
+
   publishScan(listing, notes) {
     const isOrderUnchanged =
       notes.length === this.notes.length &&
       notes.every((note, index) => note === this.notes[index]);
     if (!isOrderUnchanged) {
-      this.notes = notes;
+      this.setNotes(notes);
     }
     this.listing = listing;
     this.mediaIndex.applyEntries(listing.mediaFiles);
@@ -199,7 +207,9 @@ export class NoteIndex {
   recordWrite(note, file) {
     note.updateEntry({size: file.size, modifiedAt: file.modifiedAt});
     this.recordRead(note, file);
-    if (this.notes[0] !== note) {
+    if (!this.noteSet.has(note)) {
+      this.setNotes([note, ...this.notes]);
+    } else if (this.notes[0] !== note) {
       this.notes = [note, ...this.notes.filter(other => other !== note)];
     }
   }
@@ -240,7 +250,7 @@ export class NoteIndex {
   }
 
   recordRemoval(note) {
-    this.notes = this.notes.filter(other => other !== note);
+    this.setNotes(this.notes.filter(other => other !== note));
     this.indexer.dequeue(note);
   }
 

@@ -37,6 +37,14 @@ export class OpenDocuments {
     return this.all.find(noteDocument => noteDocument.note === note);
   }
 
+  /** Returns the conflict copy in which the editor of `note` continues, or `note`. */
+  getEditedNote(note) {
+    const continuation = this.all.find(
+      ({editor, previousNotes}) => editor && previousNotes.has(note),
+    );
+    return continuation?.note ?? note;
+  }
+
   async openDocument(note) {
     // A download can take long, so it must not hold the queue.
     if (!this.findDocument(note)) {

@@ -10,11 +10,11 @@ const wordArbitrary = fc.string({
 it('matches exactly the texts in which a scan finds every term', () => {
   fc.assert(
     fc.property(
-      fc.array(fc.uniqueArray(wordArbitrary, {maxLength: 8})),
+      fc.array(fc.array(wordArbitrary, {maxLength: 8})),
       fc.uniqueArray(wordArbitrary, {minLength: 1, maxLength: 3}),
       (texts, terms) => {
         const index = new InvertedIndex();
-        const ids = texts.map(words => index.addText(words));
+        const ids = texts.map(words => index.addText(words.join(' ')));
 
         const matchCounts = index.countMatches(terms);
 
@@ -31,9 +31,9 @@ it('matches exactly the texts in which a scan finds every term', () => {
 
 describe('after one text was replaced 3,000 times', () => {
   const index = new InvertedIndex();
-  const keptId = index.addText(['harbour']);
+  const keptId = index.addText('harbour');
   for (let count = 0; count < 3000; count++) {
-    index.removeText(index.addText(['harbour']));
+    index.removeText(index.addText('harbour'));
   }
 
   it('still matches the other text', () => {

@@ -1,6 +1,7 @@
 import {getMediaPath} from '../../../src/formats/tokens';
 import {createTestApp} from '../../support/create_test_app';
 import {
+  deleteNoteAndMedia,
   findNote,
   formatNoteFile,
   openNoteAt,
@@ -50,8 +51,7 @@ const SCENARIOS = [
   },
   {
     name: 'delete with media',
-    run: ({noteStore, note}) =>
-      noteStore.deleteNote(note, {shouldDeleteMedia: true}),
+    run: ({note, ...app}) => deleteNoteAndMedia(app, note),
     isDeletion: true,
   },
 ];
