@@ -3,9 +3,15 @@ import {getBaseName, joinPath} from '../utils/paths';
 
 const FILE_URL_PATTERN = /^(file|content):\/\//;
 
-// A URI of NoteDocumentsProvider. Captures the encoded path below the local root.
+// A URI of NoteDocumentsProvider, through which Android's Files shows the root.
 const OWN_DOCUMENT_PATTERN =
   /^content:\/\/app\.riffleaf\.documents\/(?:tree\/[^/]+\/)?document\/root%2F([^/?#]+)$/;
+
+/** Returns the path below the local root that `uri` names, or null. */
+function parseOwnDocumentPath(uri) {
+  const path = decodeURIComponent(OWN_DOCUMENT_PATTERN.exec(uri)?.[1] ?? '');
+  return path === '' || path.split('/').includes('..') ? null : path;
+}
 
 // A content URI ends in a file name only with some providers, and then often
 // behind a volume and directories: "primary%3ADownload%2Fsong.md".
@@ -80,10 +86,10 @@ export class IncomingFiles {
   }
 
   resolveContentUri(uri) {
-    const ownPath = OWN_DOCUMENT_PATTERN.exec(uri)?.[1];
+    const ownPath = parseOwnDocumentPath(uri);
     return {
       location: ownPath
-        ? joinPath(this.fileSystem.documentsPath, decodeURIComponent(ownPath))
+        ? joinPath(this.fileSystem.documentsPath, ownPath)
         : uri,
       fileName: parseContentFileName(uri),
     };

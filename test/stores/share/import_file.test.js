@@ -198,6 +198,13 @@ describe('an opened URL', () => {
     expect(note.tabIds).toEqual([TAB_ID]);
   });
 
+  it('resolves no provider URI to a path outside the root', async () => {
+    const url = 'content://app.riffleaf.documents/document/root%2F..%2Fa.md';
+    const {incomingFiles} = await createTestApp();
+
+    expect((await incomingFiles.resolveUrl(url)).location).toBe(url);
+  });
+
   it('consumes the copy that iOS delivered to its inbox', async () => {
     const app = await createTestApp();
     const inbox = new TestFiles(app.volume, '/cache/inbox');
