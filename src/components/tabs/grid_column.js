@@ -43,12 +43,10 @@ const CellContent = memo(function CellContent({
   };
   if (!isSelected) {
     return (
-      fret !== null && (
-        <FretText
-          {...textProps}
-          background={isSounding ? 'accentTint' : 'surface'}
-        />
-      )
+      <FretText
+        {...textProps}
+        background={isSounding ? 'accentTint' : 'surface'}
+      />
     );
   }
   const size = metrics.stringHeight - 2;
@@ -77,20 +75,22 @@ export const GridColumn = memo(function GridColumn({
   return (
     <View style={{width: metrics.columnWidth}}>
       {isSounding && <View testID="playhead" style={styles.playhead} />}
-      {column.frets.map((_, stringIndex) => (
+      {column.frets.map((fret, stringIndex) => (
         <Touchable
           key={stringIndex}
           label={getCellLabel(column, {columnIndex, stringIndex})}
           aria-selected={stringIndex === selectedStringIndex}
           style={[styles.cell, {height: metrics.stringHeight}]}
           onPress={() => draft.select({columnIndex, stringIndex})}>
-          <CellContent
-            column={column}
-            stringIndex={stringIndex}
-            isSelected={stringIndex === selectedStringIndex}
-            isSounding={isSounding}
-            metrics={metrics}
-          />
+          {(fret !== null || stringIndex === selectedStringIndex) && (
+            <CellContent
+              column={column}
+              stringIndex={stringIndex}
+              isSelected={stringIndex === selectedStringIndex}
+              isSounding={isSounding}
+              metrics={metrics}
+            />
+          )}
         </Touchable>
       ))}
       {column.barLine && <BarLine stringHeight={metrics.stringHeight} />}

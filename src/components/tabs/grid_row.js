@@ -2,7 +2,6 @@ import {compareShallow, computed} from 'mobx';
 import {observer} from 'mobx-react';
 import {useMemo} from 'react';
 import {View} from 'react-native';
-import {getStringLabels} from '../../formats/tunings';
 import {GridColumn} from './grid_column';
 import {TabStaff} from './tab_staff';
 
@@ -43,7 +42,7 @@ export const GridRow = observer(function GridRow({
   return (
     <View style={{height: metrics.rowHeight, paddingTop: metrics.rowPadding}}>
       <TabStaff
-        labels={getStringLabels(state.tuning.get())}
+        tuning={state.tuning.get()}
         labelWidth={metrics.labelWidth}
         stringHeight={metrics.stringHeight}>
         {state.columns.get().map((column, offset) => (

@@ -7,7 +7,6 @@ import {
   trimEmptyBars,
   wrapColumns,
 } from '../../formats/tab';
-import {getStringLabels} from '../../formats/tunings';
 import {AppText} from '../controls/app_text';
 import {FretText} from './fret_text';
 import {BarLine, TabStaff} from './tab_staff';
@@ -52,7 +51,7 @@ const PreviewRow = memo(function PreviewRow({
   return (
     <View style={[styles.row, {top}]}>
       <TabStaff
-        labels={getStringLabels(tuning)}
+        tuning={tuning}
         labelWidth={LABEL_WIDTH}
         stringHeight={STRING_HEIGHT}>
         {columns.map((column, index) => (

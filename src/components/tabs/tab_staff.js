@@ -1,34 +1,52 @@
+import {memo} from 'react';
 import {View} from 'react-native';
+import {getStringLabels} from '../../formats/tunings';
 import {createStyleHook} from '../../theme/theme_context';
 import {AppText} from '../controls/app_text';
 
+const StringLabels = memo(function StringLabels({tuning, width, stringHeight}) {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={{width}}>
+      {getStringLabels(tuning).map((label, index) => (
+        <View key={index} style={[styles.label, {height: stringHeight}]}>
+          <AppText
+            variant="previewFret"
+            color="textSecondary"
+            allowFontScaling={false}>
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+});
+
+const StringLines = memo(function StringLines({tuning, stringHeight}) {
+  const styles = useStyles();
+  return tuning.map((_, index) => (
+    <View
+      key={index}
+      style={[styles.string, {top: (index + 0.5) * stringHeight - 0.5}]}
+    />
+  ));
+});
+
 /**
- * One row of tablature: the string `labels`, the strings and the opening bar
+ * One row of tablature: the labels and strings of `tuning` and the opening bar
  * line, with `children` as its columns.
  */
-export function TabStaff({labels, labelWidth, stringHeight, children}) {
+export function TabStaff({tuning, labelWidth, stringHeight, children}) {
   const styles = useStyles();
   return (
     <View style={styles.staff}>
-      <View aria-hidden style={{width: labelWidth}}>
-        {labels.map((label, index) => (
-          <View key={index} style={[styles.label, {height: stringHeight}]}>
-            <AppText
-              variant="previewFret"
-              color="textSecondary"
-              allowFontScaling={false}>
-              {label}
-            </AppText>
-          </View>
-        ))}
-      </View>
+      <StringLabels
+        tuning={tuning}
+        width={labelWidth}
+        stringHeight={stringHeight}
+      />
       <View style={styles.staff}>
-        {labels.map((_, index) => (
-          <View
-            key={index}
-            style={[styles.string, {top: (index + 0.5) * stringHeight - 0.5}]}
-          />
-        ))}
+        <StringLines tuning={tuning} stringHeight={stringHeight} />
         <BarLine stringHeight={stringHeight} isOpening />
         {children}
       </View>
