@@ -37,6 +37,12 @@ function formatMediaItem(item) {
     : formatLiteralLine('paragraph', describeMediaItem(item));
 }
 
+/** Markdown from elsewhere often opens with its title, which an export adds itself. */
+export function removeTitleHeading(body, title) {
+  const match = /^\s*# (.*)[\r\n]*/.exec(body);
+  return match?.[1].trim() === title ? body.slice(match[0].length) : body;
+}
+
 /** Returns a note as Markdown that reads well without the app. */
 export function formatSharedText({title, body, mediaItems}) {
   const text = body.replace(/\r\n?/g, '\n');

@@ -1,3 +1,4 @@
+import {removeTitleHeading} from '../../formats/shared_text';
 import {getTabDisplayName} from '../../formats/tab';
 import {findDistinctTokens} from '../../formats/token_markers';
 import {getAudioMetadataPath, getMediaPath} from '../../formats/tokens';
@@ -25,7 +26,8 @@ export class ExportReader {
     for (const token of findDistinctTokens(content.body)) {
       mediaItems.push(await this.readMediaItem(token));
     }
-    return {...content, note, mediaItems};
+    const body = removeTitleHeading(content.body, content.title);
+    return {...content, body, note, mediaItems};
   }
 
   /**

@@ -49,6 +49,14 @@ async function createEvictedSongApp() {
 }
 
 describe('Markdown text', () => {
+  it('has the title once when the body opens with it as a heading', async () => {
+    const app = await createTestApp({
+      files: {'Low Tide.md': '# Low Tide\r\n\r\n  G   D'},
+    });
+
+    expect(await exportText(app)).toBe('# Low Tide\n\n  G   D\n');
+  });
+
   it('has the title, a line per recording and a fence per tab, and no front matter', async () => {
     const app = await createSongApp();
 
