@@ -3,7 +3,7 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Folder from 'lucide-react-native/icons/folder';
 import Guitar from 'lucide-react-native/icons/guitar';
 import {observer} from 'mobx-react';
-import {useMemo} from 'react';
+import {memo, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {summarizeBody} from '../../formats/note_summary';
 import {formatRowDate} from '../../utils/dates';
@@ -15,7 +15,8 @@ import {Card} from '../layout/card';
 import {useServices} from '../services_context';
 import {HighlightedText} from './highlighted_text';
 
-function MediaCount({icon, count}) {
+// These two are memoized because each search keystroke renders every card.
+const MediaCount = memo(function MediaCount({icon, count}) {
   return (
     count > 0 && (
       <View style={styles.badge}>
@@ -26,7 +27,22 @@ function MediaCount({icon, count}) {
       </View>
     )
   );
-}
+});
+
+const DirectoryLabel = memo(function DirectoryLabel({text}) {
+  return (
+    <View style={styles.directory}>
+      <Icon icon={Folder} color="textSecondary" size={13} />
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        numberOfLines={1}
+        style={styles.text}>
+        {text}
+      </AppText>
+    </View>
+  );
+});
 
 /** Returns the second line of a card: the search match, or the note's start. */
 function usePreviewLine(note, terms) {
@@ -106,16 +122,7 @@ export const NoteCard = observer(function NoteCard({note, ...touchableProps}) {
           )}
         </View>
         {subdirectoryLabel !== '' && (
-          <View style={styles.directory}>
-            <Icon icon={Folder} color="textSecondary" size={13} />
-            <AppText
-              variant="caption"
-              color="textSecondary"
-              numberOfLines={1}
-              style={styles.text}>
-              {subdirectoryLabel}
-            </AppText>
-          </View>
+          <DirectoryLabel text={subdirectoryLabel} />
         )}
       </Touchable>
     </Card>
