@@ -17,8 +17,12 @@ function toIosOffset(container, offset) {
   return offset + hiddenCount;
 }
 
-/** The library's web build, with the selection offsets of an iPhone. */
-export function BrowserEnrichedTextInput({onChangeSelection, ...inputProps}) {
+/** The library's web build, with an iPhone's selection offsets and translucent highlight. */
+export function BrowserEnrichedTextInput({
+  onChangeSelection,
+  selectionColor,
+  ...inputProps
+}) {
   const containerRef = useRef(null);
 
   function reportSelection({nativeEvent}) {
@@ -33,7 +37,11 @@ export function BrowserEnrichedTextInput({onChangeSelection, ...inputProps}) {
 
   return (
     <div ref={containerRef}>
-      <EnrichedTextInput {...inputProps} onChangeSelection={reportSelection} />
+      <EnrichedTextInput
+        {...inputProps}
+        selectionColor={`${selectionColor}44`}
+        onChangeSelection={reportSelection}
+      />
     </div>
   );
 }

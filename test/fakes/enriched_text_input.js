@@ -56,6 +56,27 @@ export function createFakeEnrichedTextInput({platform, AppState}) {
     }, 0);
   }
 
+  /** Android drops an answer that a later one follows within the frame. */
+  function requestHtml(view) {
+    return new Promise((resolve, reject) =>
+      dispatch(() => {
+        const {html} = view;
+        view.htmlRequestCount += 1;
+        const requestNumber = view.htmlRequestCount;
+        setTimeout(() => {
+          if (!view.isMounted) {
+            reject(new Error('Component unmounted'));
+          } else if (
+            platform === 'ios' ||
+            requestNumber === view.htmlRequestCount
+          ) {
+            resolve(html);
+          }
+        }, 0);
+      }),
+    );
+  }
+
   function createHandle(view) {
     const {storage} = view;
     const edit = applyEdit => dispatch(() => view.change(applyEdit));
@@ -73,20 +94,7 @@ export function createFakeEnrichedTextInput({platform, AppState}) {
       toggleCheckboxList: toggleType('checkboxList'),
       toggleUnorderedList: toggleType('unorderedList'),
       toggleBlockQuote: toggleType('blockQuote'),
-      getHTML: () =>
-        new Promise((resolve, reject) =>
-          dispatch(() => {
-            const {html} = view;
-            view.htmlRequestCount += 1;
-            setTimeout(
-              () =>
-                view.isMounted
-                  ? resolve(html)
-                  : reject(new Error('Component unmounted')),
-              0,
-            );
-          }),
-        ),
+      getHTML: () => requestHtml(view),
     };
   }
 

@@ -12,7 +12,7 @@ import {TEXT_STYLES} from '../../theme/typography';
 import {ChipViewportProvider, useChipViewport} from '../playback/chip_viewport';
 import {PlayerBar} from '../playback/player_bar';
 import {FormatToolbar} from './format_toolbar';
-import {NoteBlocks} from './note_blocks';
+import {NoteSections} from './note_sections';
 import {ScrollWindow} from './scroll_window';
 import {TitleField} from './title_field';
 
@@ -85,11 +85,10 @@ export const EditorBody = observer(function EditorBody({
           bottomOffset={barsHeight + CARET_MARGIN}
           keyboardShouldPersistTaps="always"
           keyboardDismissMode="interactive"
-          scrollEventThrottle={16}
           onScroll={handleScroll}
           contentContainerStyle={styles.content}>
           <TitleField editor={editor} shouldFocus={shouldFocusTitle} />
-          <NoteBlocks editor={editor} scrollWindow={scrollWindow} />
+          <NoteSections editor={editor} scrollWindow={scrollWindow} />
           {isReadMode ? (
             <View style={styles.end} />
           ) : (

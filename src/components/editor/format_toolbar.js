@@ -12,15 +12,19 @@ import {TOUCH_TARGET} from '../../theme/metrics';
 import {createStyleHook} from '../../theme/theme_context';
 import {Icon} from '../controls/icon';
 import {Touchable} from '../controls/touchable';
+import {useLayoutWidth} from '../layout/use_layout_width';
 import {useInsertActions} from './use_insert_actions';
 
-const STYLE_BUTTONS = [
+const HEADING_BUTTONS = [
   {name: 'heading1', label: 'Heading 1', icon: Heading1},
   {name: 'heading2', label: 'Heading 2', icon: Heading2},
+];
+const OTHER_STYLE_BUTTONS = [
   {name: 'bold', label: 'Bold', icon: Bold},
   {name: 'italic', label: 'Italic', icon: Italic},
   {name: 'checkbox', label: 'Checklist', icon: ListChecks},
 ];
+const MIN_WIDTH_FOR_ALL_BUTTONS = 8 * TOUCH_TARGET + 1;
 
 function ToolbarButton({icon, color = 'text', isActive, ...touchableProps}) {
   const styles = useStyles();
@@ -41,17 +45,40 @@ export const FormatToolbar = observer(function FormatToolbar({editor}) {
   const {editLink, startRecording, insertTab} = useInsertActions(editor);
   const isActive = name =>
     editor.caret.input?.activeStyles.includes(name) ?? false;
+  const [width, onLayout] = useLayoutWidth();
+  const isNarrow = width > 0 && width < MIN_WIDTH_FOR_ALL_BUTTONS;
+  const isHeading = isActive('heading1') || isActive('heading2');
+
+  const renderStyleButton = ({name, label, icon}) => (
+    <ToolbarButton
+      key={name}
+      label={label}
+      icon={icon}
+      isActive={isActive(name)}
+      onPress={() => editor.text.toggleStyle(name)}
+    />
+  );
   return (
-    <View role="toolbar" style={styles.toolbar}>
-      {STYLE_BUTTONS.map(({name, label, icon}) => (
+    <View
+      role="toolbar"
+      testID="format-toolbar"
+      onLayout={onLayout}
+      style={styles.toolbar}>
+      <View style={styles.margin} />
+      {isNarrow ? (
+        // One button steps through Heading 1, Heading 2 and body text.
         <ToolbarButton
-          key={name}
-          label={label}
-          icon={icon}
-          isActive={isActive(name)}
-          onPress={() => editor.text.toggleStyle(name)}
+          label="Heading"
+          icon={isActive('heading2') ? Heading2 : Heading1}
+          isActive={isHeading}
+          onPress={() =>
+            editor.text.toggleStyle(isHeading ? 'heading2' : 'heading1')
+          }
         />
-      ))}
+      ) : (
+        HEADING_BUTTONS.map(renderStyleButton)
+      )}
+      {OTHER_STYLE_BUTTONS.map(renderStyleButton)}
       <ToolbarButton
         label="Link"
         icon={Link}
@@ -68,6 +95,7 @@ export const FormatToolbar = observer(function FormatToolbar({editor}) {
         onPress={startRecording}
       />
       <ToolbarButton label="Insert tab" icon={Guitar} onPress={insertTab} />
+      <View style={styles.margin} />
     </View>
   );
 });
@@ -75,21 +103,20 @@ export const FormatToolbar = observer(function FormatToolbar({editor}) {
 const useStyles = createStyleHook(colors => ({
   toolbar: {
     height: 48,
-    paddingHorizontal: 6,
     flexDirection: 'row',
     alignItems: 'center',
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.border,
   },
+  margin: {width: 6, flexShrink: 1},
   button: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,
-    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
   },
   highlight: {padding: 7, borderRadius: 8},
   activeHighlight: {backgroundColor: colors.accentTint},
-  spacer: {flexGrow: 1, paddingHorizontal: 2, alignItems: 'flex-end'},
+  spacer: {flexGrow: 1, alignItems: 'flex-end'},
   divider: {width: 1, height: 24, backgroundColor: colors.border},
 }));

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {createStyleHook, useColors} from '../../theme/theme_context';
 import {TEXT_STYLES} from '../../theme/typography';
 import {useServices} from '../services_context';
-import {BULLET, CHECKBOX, QUOTE} from './block_styles';
+import {BULLET, CHECKBOX, QUOTE} from './line_metrics';
 
 // The library's defaults would turn typed text into links, lists and mentions.
 const LITERAL_TEXT_PROPS = {
@@ -39,6 +39,11 @@ function createHtmlStyle(colors) {
   };
 }
 
+/** iOS tints its caret with this color; Android paints it behind the selection. */
+function getSelectionColor(colors, platform) {
+  return platform === 'ios' ? colors.accent : `${colors.accent}55`;
+}
+
 function createEventProps(input) {
   return {
     onFocus: () => input.handleFocus(),
@@ -57,7 +62,7 @@ export const RichTextInput = observer(function RichTextInput({
   input,
   placeholder,
 }) {
-  const {EnrichedTextInput} = useServices();
+  const {EnrichedTextInput, platform} = useServices();
   const colors = useColors();
   const styles = useStyles();
   const viewRef = useRef(null);
@@ -91,6 +96,7 @@ export const RichTextInput = observer(function RichTextInput({
         placeholder={initialPlaceholder}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
+        selectionColor={getSelectionColor(colors, platform)}
         scrollEnabled={false}
         htmlStyle={htmlStyle}
         style={styles.input}

@@ -11,15 +11,14 @@ import {TEXT_STYLES} from '../../theme/typography';
 import {AppText} from '../controls/app_text';
 import {Icon} from '../controls/icon';
 import {Touchable} from '../controls/touchable';
-import {BULLET, CHECKBOX, QUOTE} from './block_styles';
+import {BULLET, CHECKBOX, QUOTE} from './line_metrics';
 
 const LINE_HEIGHT = TEXT_STYLES.body.lineHeight;
 
 function StyledRun({run, onOpenUrl}) {
   const styles = useStyles();
   const {text, isBold, isItalic, url} = run;
-  const linkProps = url &&
-    onOpenUrl && {role: 'link', onPress: () => onOpenUrl(url)};
+  const linkProps = url && {role: 'link', onPress: () => onOpenUrl(url)};
   return (
     <Text
       style={[
@@ -34,7 +33,7 @@ function StyledRun({run, onOpenUrl}) {
 }
 
 function RunsText({runs, onOpenUrl, ...textProps}) {
-  const shownRuns = onOpenUrl ? linkBareUrls(runs) : runs;
+  const shownRuns = linkBareUrls(runs);
   return (
     <AppText variant="body" {...textProps}>
       {shownRuns.length === 0 && ' '}
@@ -81,7 +80,7 @@ function ChecklistItem({line, onToggle, onOpenUrl}) {
 
 /**
  * One line drawn with Text. Links open through `onOpenUrl(url)` and a checkbox
- * toggles through `onToggle(lineIndex)`, where those are given.
+ * toggles through `onToggle(lineIndex)`, if that is given.
  */
 export const StaticLine = memo(function StaticLine({
   line,

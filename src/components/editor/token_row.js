@@ -9,19 +9,28 @@ import {useShareActions} from '../share/use_share_actions';
 /** The chip of one token, with the note's actions in its menu. */
 export const TokenRow = observer(function TokenRow({
   editor,
-  type,
-  id,
-  tokenKey,
-  canMoveUp,
-  canMoveDown,
+  section,
+  index,
   onRemove,
 }) {
   const navigation = useNavigation();
   const {getTokenShareAction} = useShareActions();
   const {note} = editor.noteDocument;
-  const token = {type, id};
+  const {input, token, tokenKey} = section;
+  const {type, id} = token;
+  const {sections} = editor;
+  const canMoveUp = index > 0 || input.content.hasText;
+  const canMoveDown =
+    index < sections.length - 2 || sections.at(-1).input.content.hasText;
 
   const editActions = [
+    // The gap above the chip does the same, but is under the 44 pt touch target.
+    !editor.isReadMode &&
+      !input.content.hasText && {
+        title: 'Add text above',
+        symbol: 'text.cursor',
+        onPress: () => editor.text.focusBlockEnd(input),
+      },
     {
       title: 'Move up',
       symbol: 'arrow.up',
@@ -45,7 +54,7 @@ export const TokenRow = observer(function TokenRow({
     isSelected: editor.caret.selectedTokenKey === tokenKey,
     menuActions: [
       getTokenShareAction(token, note),
-      ...(editor.isReadOnly ? [] : editActions),
+      ...(editor.isReadOnly ? [] : editActions.filter(Boolean)),
     ],
   };
 

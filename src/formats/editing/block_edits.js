@@ -3,7 +3,8 @@ import {
   BLANK_LINE,
   createLine,
   isBlankLine,
-  spliceLine,
+  joinLines,
+  spliceLines,
   trimTrailingBlankLines,
 } from '../markdown/line';
 import {attachSource} from '../markdown/note_lines';
@@ -39,10 +40,6 @@ function restoreTrailingBlankLines(block, inputLines) {
   return lines.concat(block.lines.slice(replacedCount));
 }
 
-function joinLines(first, second) {
-  return spliceLine(first, Infinity, Infinity, second.runs);
-}
-
 /**
  * Returns `noteLines` with `inputLines` as the text of `blocks[blockIndex]`. A
  * token that shared a line with that text stays on it while it can.
@@ -57,7 +54,7 @@ export function replaceBlockLines(noteLines, blocks, blockIndex, inputLines) {
   }
   const hasLastText = lines.length > 0 && !isBlankLine(lines.at(-1));
 
-  if (markerBefore) {
+  if (markerBefore?.token) {
     const {lineIndex, end} = markerBefore;
     const head = sliceLine(noteLines[lineIndex], 0, end);
     const isJoined =
@@ -66,7 +63,7 @@ export function replaceBlockLines(noteLines, blocks, blockIndex, inputLines) {
       !isBlankLine(lines[0]);
     lines.unshift(isJoined ? joinLines(head, lines.shift()) : head);
   }
-  if (markerAfter) {
+  if (markerAfter?.token) {
     const {lineIndex, start} = markerAfter;
     const runs = sliceRuns(noteLines[lineIndex].runs, start);
     const tail = createLine('paragraph', runs);
@@ -77,15 +74,16 @@ export function replaceBlockLines(noteLines, blocks, blockIndex, inputLines) {
     lines.push(isJoined ? joinLines(lines.pop(), tail) : tail);
   }
 
-  const startIndex = markerBefore?.lineIndex ?? 0;
-  const endIndex = markerAfter ? markerAfter.lineIndex + 1 : noteLines.length;
-  return noteLines
-    .slice(0, startIndex)
-    .concat(
-      reuseSources(
-        noteLines.slice(startIndex, endIndex),
-        lines.length > 0 ? lines : [BLANK_LINE],
-      ),
-      noteLines.slice(endIndex),
-    );
+  // The line of a token is replaced too, and a block break is not.
+  const startIndex = markerBefore?.token
+    ? markerBefore.lineIndex
+    : block.firstIndex;
+  const endIndex = markerAfter
+    ? markerAfter.lineIndex + (markerAfter.token ? 1 : 0)
+    : noteLines.length;
+  const nextLines = reuseSources(
+    noteLines.slice(startIndex, endIndex),
+    lines.length > 0 ? lines : [BLANK_LINE],
+  );
+  return spliceLines(noteLines, startIndex, endIndex - startIndex, nextLines);
 }

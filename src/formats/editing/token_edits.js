@@ -1,25 +1,25 @@
 // Each function takes the lines of a note and returns new ones. A marker is
 // {token, lineIndex, start, end}, as splitBlocks returns it.
-import {createPlainLine, isBlankLine, spliceLine} from '../markdown/line';
+import {
+  createPlainLine,
+  isBlankLine,
+  isBlockBreak,
+  spliceLine,
+  spliceLines,
+} from '../markdown/line';
 import {attachSource} from '../markdown/note_lines';
 import {createRun, sliceRuns} from '../markdown/runs';
 import {formatTokenMarker} from '../tokens';
 
-function spliceLines(lines, index, deleteCount, ...addedLines) {
-  return lines
-    .slice(0, index)
-    .concat(addedLines, lines.slice(index + deleteCount));
-}
-
 function insertMarkerLine(lines, index, token) {
   const line = attachSource(createPlainLine(formatTokenMarker(token)));
-  return spliceLines(lines, index, 0, line);
+  return spliceLines(lines, index, 0, [line]);
 }
 
 function replaceText(lines, lineIndex, start, end, runs) {
   const line = lines[lineIndex];
   const editedLine = attachSource(spliceLine(line, start, end, runs), line);
-  return spliceLines(lines, lineIndex, 1, editedLine);
+  return spliceLines(lines, lineIndex, 1, [editedLine]);
 }
 
 /** With text on both sides the marker goes inside the line, else beside it. */
@@ -48,6 +48,10 @@ export function removeToken(lines, marker) {
     : replaceText(lines, marker.lineIndex, marker.start, marker.end, []);
 }
 
+function isInvisible(line) {
+  return isBlankLine(line) || isBlockBreak(line);
+}
+
 /**
  * Moves a token past the nearest text or token above it (`step` -1) or below it
  * (`step` 1), onto a line of its own.
@@ -60,7 +64,7 @@ export function moveToken(lines, marker, step) {
   if (!isPassingOwnLine) {
     do {
       passedIndex += step;
-    } while (lines[passedIndex] && isBlankLine(lines[passedIndex]));
+    } while (lines[passedIndex] && isInvisible(lines[passedIndex]));
   }
   if (!lines[passedIndex]) {
     return lines;

@@ -52,6 +52,15 @@ export function isBlankLine(line) {
   return line.key === BLANK_LINE.key;
 }
 
+/** See block_breaks.js. `id` tells the breaks of one note apart. */
+export function createBlockBreak(id) {
+  return {...createLine('break', []), id};
+}
+
+export function isBlockBreak(line) {
+  return line.type === 'break';
+}
+
 export function isPlainLine(line) {
   return line.type === 'paragraph' && line.runs.every(isPlainRun);
 }
@@ -63,6 +72,17 @@ export function spliceLine(line, start, end, runs) {
     [...sliceRuns(line.runs, 0, start), ...runs, ...sliceRuns(line.runs, end)],
     line.isChecked,
   );
+}
+
+/** Returns `first` with the text of `second` at its end. */
+export function joinLines(first, second) {
+  return spliceLine(first, Infinity, Infinity, second.runs);
+}
+
+export function spliceLines(lines, index, deleteCount, addedLines = []) {
+  return lines
+    .slice(0, index)
+    .concat(addedLines, lines.slice(index + deleteCount));
 }
 
 export function trimTrailingBlankLines(lines) {

@@ -1,5 +1,10 @@
 import {closesFence, findFenceEnd} from './fences';
-import {createPlainLine, isPlainLine, normalizeText} from './line';
+import {
+  createPlainLine,
+  isBlockBreak,
+  isPlainLine,
+  normalizeText,
+} from './line';
 import {formatLine} from './line_formatter';
 import {parseLine} from './line_parser';
 
@@ -70,7 +75,8 @@ function resolveSources(lines) {
 }
 
 /** Returns the body of `lines`. A new line takes the note's first line break. */
-export function serializeNoteLines(lines) {
+export function serializeNoteLines(noteLines) {
+  const lines = noteLines.filter(line => !isBlockBreak(line));
   const defaultEnding = lines.find(line => line.ending)?.ending ?? '\n';
   const lastIndex = lines.length - 1;
   return resolveSources(lines)

@@ -66,7 +66,7 @@ export class BlockInput {
       : {start, end};
   }
 
-  /** Makes a block that is drawn as static text mount its input. */
+  /** Makes a distant section mount. */
   requestView() {
     this.isRequested = true;
   }

@@ -30,6 +30,7 @@ export class InputContent {
   loadCount = 0;
   unreadText = null;
   mayHaveNewStyles = false;
+  pendingResolvers = [];
 
   constructor({lines, uiThread, onChange, onUnsupportedMarkup}) {
     this.uiThread = uiThread;
@@ -49,6 +50,12 @@ export class InputContent {
 
   get isListening() {
     return this.isTouched && !this.isLoading;
+  }
+
+  /** The blank lines that the input shows below its last text. */
+  get typedBlankLineCount() {
+    const textLength = joinLineTexts(trimTrailingBlankLines(this.lines)).length;
+    return this.text.slice(textLength).split('\n').length - 1;
   }
 
   setLines(lines) {
@@ -142,7 +149,8 @@ export class InputContent {
 
   async requestHtml() {
     const {view, loadCount} = this;
-    const html = view && (await this.uiThread.request(() => view.getHTML()));
+    const html =
+      view && (await this.uiThread.request(() => this.getHtml(view)));
     if (loadCount !== this.loadCount) {
       return;
     }
@@ -151,6 +159,22 @@ export class InputContent {
       this.mayHaveNewStyles = false;
       this.handleHtml(html);
     }
+  }
+
+  /**
+   * Android coalesces the answers of one frame into the last, so an answer also
+   * settles the requests before it.
+   */
+  getHtml(view) {
+    const resolvers = this.pendingResolvers;
+    return new Promise((resolve, reject) => {
+      resolvers.push(resolve);
+      view.getHTML().then(html => {
+        resolvers
+          .splice(0, resolvers.indexOf(resolve) + 1)
+          .forEach(resolveRequest => resolveRequest(html));
+      }, reject);
+    });
   }
 
   acceptLines(lines) {

@@ -6,6 +6,7 @@ import {
   observableRef,
   reaction,
 } from 'mobx';
+import {insertBlockBreaks} from '../../formats/editing/block_breaks';
 import {replaceBlockLines} from '../../formats/editing/block_edits';
 import {splitBlocks} from '../../formats/markdown/blocks';
 import {areLinesEqual, joinLineTexts} from '../../formats/markdown/line';
@@ -15,6 +16,7 @@ import {
 } from '../../formats/markdown/note_lines';
 import {findChangedRange} from '../../utils/changed_range';
 import {Emitter} from '../../utils/emitter';
+import {BlockBreakCommands} from './BlockBreakCommands';
 import {BlockInput} from './BlockInput';
 import {EditHistory} from './EditHistory';
 import {EditorCaret} from './EditorCaret';
@@ -37,6 +39,7 @@ export class NoteEditor {
   history = new EditHistory();
   text = new TextCommands(this);
   tokens = new TokenCommands(this);
+  blockBreaks = new BlockBreakCommands(this);
   removalRequestEmitter = new Emitter();
   appendEmitter = new Emitter();
 
@@ -98,6 +101,7 @@ export class NoteEditor {
   /** Takes the inputs' last text, then saves and closes the note. */
   async close() {
     await this.flushEdits();
+    this.blockBreaks.saveTypedBlankLines();
     this.disposers.forEach(dispose => dispose());
     await this.noteDocument.close();
   }
@@ -118,6 +122,7 @@ export class NoteEditor {
     await this.caret.input?.content.requestHtml();
     await this.flushEdits();
     this.caret.release();
+    this.blockBreaks.saveTypedBlankLines();
   }
 
   setReadMode(isReadMode) {
@@ -155,7 +160,7 @@ export class NoteEditor {
   }
 
   loadBody() {
-    this.lines = parseNoteLines(this.noteDocument.body);
+    this.lines = insertBlockBreaks(parseNoteLines(this.noteDocument.body));
     this.blocks = splitBlocks(this.lines);
     this.history.clear();
     this.updateInputs();
@@ -226,8 +231,11 @@ export class NoteEditor {
 
   /** The first Backspace selects the token above; the second asks to remove it. */
   handleBackspaceAtStart(input) {
-    const section = this.sections[this.getBlockIndex(input) - 1];
-    if (section?.tokenKey === this.caret.selectedTokenKey) {
+    const upperIndex = this.getBlockIndex(input) - 1;
+    const section = this.sections[upperIndex];
+    if (section?.hasBreakBelow) {
+      this.blockBreaks.joinBlocks(upperIndex);
+    } else if (section?.tokenKey === this.caret.selectedTokenKey) {
       this.removalRequestEmitter.emit(section);
     } else if (section) {
       this.caret.selectToken(section.tokenKey);

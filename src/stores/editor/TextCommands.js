@@ -24,10 +24,11 @@ export class TextCommands {
   }
 
   focusEnd() {
-    this.editor.caret.moveTo(
-      this.lastInput,
-      this.lastInput.content.text.length,
-    );
+    this.focusBlockEnd(this.lastInput);
+  }
+
+  focusBlockEnd(input) {
+    this.editor.caret.moveTo(input, input.content.text.length);
   }
 
   /** Without a caret, a line style starts a new line at the end of the note. */

@@ -28,6 +28,7 @@ export class TokenCommands {
     const {blockIndex, offset} = this.resolveTarget(point, afterToken);
     const position = toNotePosition(editor.blocks, blockIndex, offset);
     editor.applyEdit(insertToken(editor.lines, position, token));
+    editor.sections[blockIndex].input.requestView();
     if (point?.shouldRefocus && !editor.isReadMode) {
       editor.caret.moveTo(editor.sections[blockIndex + 1].input, 0);
     } else if (offset === Infinity) {

@@ -1,13 +1,16 @@
-// A section is one block on screen: {input, token, tokenKey}. The last section
-// has no token.
+// A section is one block on screen, with its BlockInput and the token below it.
+// The last section, and one above a block break, has no token.
 import {formatTokenMarker} from '../../formats/tokens';
 
-/** Returns a React key for the token after each block. A token can repeat. */
+/** Returns a key for the marker after each block. A token can repeat. */
 function getTokenKeys(blocks) {
   const counts = new Map();
   return blocks.map(({marker}) => {
     if (!marker) {
       return null;
+    }
+    if (!marker.token) {
+      return `break${marker.breakId}`;
     }
     const markerText = formatTokenMarker(marker.token);
     counts.set(markerText, (counts.get(markerText) ?? 0) + 1);
@@ -37,6 +40,9 @@ export function buildSections(blocks, previousSections, createInput) {
         : createInput(lines),
       token: marker?.token ?? null,
       tokenKey: tokenKeys[index],
+      isOnlySection: blocks.length === 1,
+      hasBreakAbove: blocks[index - 1]?.marker.token === null,
+      hasBreakBelow: marker?.token === null,
     };
   });
 }

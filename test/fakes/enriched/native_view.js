@@ -141,13 +141,13 @@ export class NativeView {
         ]),
       ),
     };
-    const contentEvents = {
-      onChangeText: {value: storage.text},
-      ...(this.props.onChangeHtml && {onChangeHtml: {value: this.html}}),
+    const textEvent = {onChangeText: {value: storage.text}};
+    const htmlEvent = this.props.onChangeHtml && {
+      onChangeHtml: {value: this.html},
     };
     const events = isIos
-      ? {...selectionEvents, ...contentEvents}
-      : {...contentEvents, ...selectionEvents};
+      ? {...selectionEvents, ...htmlEvent, ...textEvent}
+      : {...textEvent, ...htmlEvent, ...selectionEvents};
     for (const [propName, event] of Object.entries(events)) {
       if (JSON.stringify(event) !== this.lastEvents[propName]) {
         this.lastEvents[propName] = JSON.stringify(event);
