@@ -171,10 +171,13 @@ export class LocationStore {
     const setProgress = step =>
       this.setState({progress: {destination, ...step}});
     setProgress({phase: 'prepare', doneCount: 0, totalCount: 0});
+    // When a move resumes, an open file is already the destination's, and stays.
+    const isRootChanging = this.storageRoot.location !== destination;
     try {
       const mover = await this.locations.createMover(destination, {
         onProgress: setProgress,
-        onRename: (...paths) => this.storageRoot.reportRename(...paths),
+        onRename: (...paths) =>
+          isRootChanging && this.storageRoot.reportRename(...paths),
       });
       this.mover = mover;
       if (!(await mover.downloadFiles())) {

@@ -135,6 +135,22 @@ it('keeps an open note on its own file when a move between roots numbers it', as
   expect(noteDocument.note.path).not.toBe('ferry.md');
 });
 
+it('keeps an open note on its edited file when a failed move resumes', async () => {
+  const app = await createICloudApp({
+    location: 'local',
+    files: {'ferry.md': FERRY_TEXT},
+  });
+  const noteDocument = await openNoteAt(app, 'ferry.md');
+  failOperation(app.device, 'moveFile');
+  await app.locationStore.switchLocation('icloud', {shouldMoveFiles: true});
+  app.device.fs.intercept = null;
+  noteDocument.setBody('typed after the failure');
+
+  await app.locationStore.resumeMove();
+
+  expect(noteDocument.body).toBe('typed after the failure');
+});
+
 describe('media that has moved to iCloud before its note', () => {
   async function interruptMove() {
     const app = await createICloudApp({
