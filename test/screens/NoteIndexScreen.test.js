@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {BackHandler} from 'react-native';
 import {MAX_NOTE_BYTES} from '../../src/formats/note_content';
 import {failWrites} from '../fakes/fs';
 import {
@@ -133,6 +134,19 @@ it('goes to an ancestor directory from the breadcrumb', async () => {
 
   expect(queryRow(/^Top,/)).toBeOnTheScreen();
   expect(queryRow(/^Root,/)).toBeNull();
+});
+
+it('goes to the parent directory on the system’s Back', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderDirectory('Songs/Demos', {
+    'Songs/Demos/Nested.md': '',
+    'Songs/Top.md': '',
+  });
+  const [, pressBack] = addListener.mock.lastCall;
+
+  await act(async () => pressBack());
+
+  expect(queryRow(/^Top,/)).toBeOnTheScreen();
 });
 
 it('recovers from an unreadable root with "Try again"', async () => {

@@ -3,7 +3,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import Plus from 'lucide-react-native/icons/plus';
 import {observer} from 'mobx-react';
 import {useCallback} from 'react';
-import {StyleSheet} from 'react-native';
+import {BackHandler, StyleSheet} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {IconButton} from '../../components/controls/icon_button';
 import {LargeHeader} from '../../components/layout/large_header';
@@ -15,6 +15,26 @@ import {NoteSearch} from '../../components/notes/note_search';
 import {useCreateNote} from '../../components/notes/use_create_note';
 import {useRecordIdea} from '../../components/recording/use_record_idea';
 import {useServices} from '../../components/services_context';
+import {getParentPath} from '../../utils/paths';
+
+/** Makes Android's Back go to the parent directory before it leaves the app. */
+function useBackToParent({directoryPath, selectDirectory}) {
+  useFocusEffect(
+    useCallback(() => {
+      if (directoryPath === '') {
+        return undefined;
+      }
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          selectDirectory(getParentPath(directoryPath));
+          return true;
+        },
+      );
+      return () => subscription.remove();
+    }, [directoryPath, selectDirectory]),
+  );
+}
 
 const NoteIndexHeader = observer(function NoteIndexHeader() {
   const {noteListStore, locationStore} = useServices();
@@ -54,6 +74,7 @@ export const NoteIndexScreen = observer(function NoteIndexScreen() {
   const isReady = noteStore.status === 'ready';
   const isSearchable = isReady && (directoryNotes.length > 0 || query !== '');
 
+  useBackToParent(noteListStore);
   useFocusEffect(
     useCallback(() => noteListStore.refreshToday(), [noteListStore]),
   );
