@@ -1,6 +1,6 @@
 // A media item is {token, name, problem}, with `label` and `durationMs` for a
 // recording and `tab` for a tab. `problem` is null, or why it cannot be read.
-import {formatDuration} from '../utils/duration';
+import {formatLength} from '../utils/duration';
 import {createLine} from './markdown/line';
 import {formatLine} from './markdown/line_formatter';
 import {formatAsciiTab} from './tab_ascii';
@@ -28,7 +28,7 @@ export function findMediaItem(mediaItems, token) {
 export function describeMediaItem({token, label, name, durationMs, problem}) {
   const subject =
     token.type === 'audio' && label ? `Recording: ${label}` : name;
-  return `${subject.replace(/\s+/g, ' ')} (${problem ?? formatDuration(durationMs)})`;
+  return `${subject.replace(/\s+/g, ' ')} (${problem ?? formatLength(durationMs)})`;
 }
 
 function formatMediaItem(item) {

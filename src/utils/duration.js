@@ -8,3 +8,8 @@ export function formatDuration(durationMs, fractionDigits = 0) {
     .slice(0, fractionDigits);
   return `${minutes}:${seconds}${fraction && `.${fraction}`}`;
 }
+
+/** Formats a recording's length to the nearest second, and never as 0:00. */
+export function formatLength(durationMs) {
+  return formatDuration(Math.max(Math.round(durationMs / 1000), 1) * 1000);
+}

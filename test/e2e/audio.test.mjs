@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import {test} from 'node:test';
+import {chooseMenuItem, getButton} from './support/actions.mjs';
 import {openApp, waitUntil} from './support/harness.mjs';
 import {createOutputCapture} from './support/output_capture.mjs';
 
@@ -13,8 +14,6 @@ const TONE_FILES = {
     path.join(import.meta.dirname, '../fixtures/audio/tone_aac.m4a'),
   ),
 };
-
-const getButton = (page, name) => page.getByRole('button', {name, exact: true});
 
 // Without animations, a sheet never moves under the pointer.
 const NO_ANIMATION = {reducedMotion: 'reduce'};
@@ -147,8 +146,7 @@ test('acceptance 7: a loop repeats with no gap while the typed text saves', asyn
 test('a dragged loop marker is saved, and the player bar follows the loop to the list', async testContext => {
   const {page, documents} = await openSong(testContext, {files: TONE_FILES});
   await getButton(page, 'Play Recording').waitFor();
-  await getButton(page, 'Recording options').click();
-  await page.getByRole('menuitem', {name: 'Loop start and end'}).click();
+  await chooseMenuItem(page, 'Recording options', 'Loop start and end');
   const waveform = page.getByRole('img', {name: 'Waveform'});
 
   await waveform.hover({position: {x: 6, y: 50}});

@@ -4,18 +4,19 @@ import {StyleSheet, View} from 'react-native';
 import {ScrollView} from 'react-native-actions-sheet';
 import {moveMarker, setMarkerAtPlayhead} from '../../audio/loop_region';
 import {TEXT_MARGIN} from '../../theme/metrics';
+import {formatLength} from '../../utils/duration';
 import {Button} from '../controls/button';
 import {useServices} from '../services_context';
 import {SheetHeader} from '../sheets/sheet_header';
 import {LoopMarkerField} from './loop_marker_field';
 import {LoopWaveform} from './loop_waveform';
-import {formatLength, formatLoopLength} from './playback_time';
+import {formatLoopLength} from './playback_time';
 import {LoopButton, PlayButton} from './transport_buttons';
 
 const MARKER_LABELS = {startMs: 'Loop start', endMs: 'Loop end'};
 
-function describeLoop({isLoopEnabled, durationMs}, {startMs, endMs}) {
-  const length = `${formatLoopLength(endMs - startMs)} of ${formatLength(durationMs)}`;
+function describeLoop({isLoopEnabled, durationMs}, region) {
+  const length = `${formatLoopLength(region)} of ${formatLength(durationMs)}`;
   return isLoopEnabled ? `Looping ${length}` : `Loop is off · ${length}`;
 }
 

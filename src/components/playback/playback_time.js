@@ -1,15 +1,14 @@
-import {formatDuration} from '../../utils/duration';
+import {formatDuration, formatLength} from '../../utils/duration';
 
-/** Rounds to the nearest second, and shows no recording as 0:00. */
-export function formatLength(durationMs) {
-  return formatDuration(Math.max(Math.round(durationMs / 1000), 1) * 1000);
-}
+// Truncates as the marker fields do, so the length is their difference.
+const toCentiseconds = timeMs => Math.floor(Math.round(timeMs) / 10);
 
 /** Returns "3.32 s", or "6:58" from one minute on. */
-export function formatLoopLength(durationMs) {
-  return durationMs < 60 * 1000
-    ? `${(durationMs / 1000).toFixed(2)} s`
-    : formatLength(durationMs);
+export function formatLoopLength({startMs, endMs}) {
+  const seconds = (toCentiseconds(endMs) - toCentiseconds(startMs)) / 100;
+  return seconds < 60
+    ? `${seconds.toFixed(2)} s`
+    : formatLength(endMs - startMs);
 }
 
 export function formatProgress(positionMs, durationMs) {

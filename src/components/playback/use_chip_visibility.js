@@ -1,17 +1,12 @@
 import {NavigationContext} from '@react-navigation/native';
 import {useContext, useId, useLayoutEffect, useRef} from 'react';
 import {KeyboardController} from 'react-native-keyboard-controller';
+import {measureView} from '../layout/measure_view';
 import {useServices} from '../services_context';
 import {ChipViewportContext} from './chip_viewport';
 
 // The keyboard, and text that grows above a chip, move it with no scroll event.
 const MEASURE_INTERVAL_MS = 400;
-
-function measureView(view) {
-  return new Promise(resolve =>
-    view?.measureInWindow((x, top, width, height) => resolve({top, height})),
-  );
-}
 
 async function isInsideViewport(chipView, viewportView) {
   const [chip, viewport] = await Promise.all(

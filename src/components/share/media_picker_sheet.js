@@ -2,14 +2,14 @@ import AudioLines from 'lucide-react-native/icons/audio-lines';
 import FileMusic from 'lucide-react-native/icons/file-music';
 import Guitar from 'lucide-react-native/icons/guitar';
 import {ScrollView} from 'react-native-actions-sheet';
-import {formatDuration} from '../../utils/duration';
+import {formatLength} from '../../utils/duration';
 import {Button} from '../controls/button';
 import {ListRow} from '../layout/list_row';
 import {SheetHeader} from '../sheets/sheet_header';
 
 function getRows({token, name, durationMs, problem}) {
   if (token.type === 'audio') {
-    const subtitle = `Recording, ${problem ?? formatDuration(durationMs)}`;
+    const subtitle = `Recording, ${problem ?? formatLength(durationMs)}`;
     return [{format: 'file', icon: AudioLines, title: name, subtitle}];
   }
   const textRow = {format: 'text', icon: Guitar, title: name};
