@@ -44,4 +44,7 @@ const {stdout} = spawnSync(
 
 // The VM exits with status 0 after a rejected or abandoned promise.
 process.stdout.write(stdout.replace(COMPLETION_LINE, ''));
-process.exitCode = stdout.includes(COMPLETION_LINE) ? 0 : 1;
+if (!stdout.includes(COMPLETION_LINE)) {
+  console.error(`${entryFile} threw, or awaited a promise that never settled`);
+  process.exitCode = 1;
+}
