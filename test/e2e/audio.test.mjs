@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
-import {test} from 'node:test';
+import {describe, test} from 'node:test';
 import {chooseMenuItem, getButton} from './support/actions.mjs';
 import {openApp, waitUntil} from './support/harness.mjs';
 import {createOutputCapture} from './support/output_capture.mjs';
@@ -78,132 +78,137 @@ function captureOutput(page) {
   }`);
 }
 
-test('acceptance 5: a 5 s recording becomes a chip at the cursor and an M4A file', async testContext => {
-  const {page, documents} = await openSong(testContext, {
-    files: {'song.md': 'line one\nline two\n'},
-  });
-  await focusFirstLine(page);
+// These tests mostly wait for audio in real time, so two run at once.
+describe('audio', {concurrency: 2}, () => {
+  test('acceptance 5: a 5 s recording becomes a chip at the cursor and an M4A file', async testContext => {
+    const {page, documents} = await openSong(testContext, {
+      files: {'song.md': 'line one\nline two\n'},
+    });
+    await focusFirstLine(page);
 
-  await getButton(page, 'Record').click();
-  await waitForElapsedSeconds(page, 5);
-  await getButton(page, 'Stop').click();
+    await getButton(page, 'Record').click();
+    await waitForElapsedSeconds(page, 5);
+    await getButton(page, 'Stop').click();
 
-  const [, id] = await waitUntil(() => {
-    const match = documents
-      .readText('song.md')
-      .match(/^line one\n{{audio:(.+)}}\nline two\n$/);
-    assert.ok(match, documents.readText('song.md'));
-    return match;
-  });
-  const {durationMs} = JSON.parse(documents.readText(`media/${id}.audio.json`));
-  assert.ok(durationMs >= 4950, `durationMs is ${durationMs}`);
-  assert.equal(
-    documents.readBytes(`media/${id}.m4a`).toString('latin1', 4, 11),
-    'ftypM4A',
-  );
-  const length = new Date(durationMs + 500).toISOString().slice(15, 19);
-  await getButton(page, `Recording, ${length}`).waitFor();
-});
-
-test('acceptance 6: a denied microphone shows the explanation and creates no file', async testContext => {
-  const {page, documents} = await openSong(testContext, {
-    files: {'song.md': 'line one\n'},
-    query: '?microphone=blocked',
-  });
-
-  await getButton(page, 'Record').click();
-
-  await page.getByText('Riffleaf needs the microphone').waitFor();
-  await getButton(page, 'Open Settings').waitFor();
-  assert.deepEqual(documents.listPaths(), ['song.md']);
-  assert.throws(() => documents.readBytes('.recordings'), {code: 'ENOENT'});
-});
-
-test('acceptance 7: a loop repeats with no gap while the typed text saves', async testContext => {
-  const {page, documents} = await openSong(testContext, {files: TONE_FILES});
-  await captureOutput(page);
-
-  await getButton(page, 'Loop').click();
-  await getButton(page, 'Play Recording').click();
-  await focusFirstLine(page);
-  await page.keyboard.type(' and a second half', {delay: 80});
-
-  await waitUntil(() =>
-    assert.match(
-      documents.readText('song.md'),
-      /^line one and a second half\n/,
-    ),
-  );
-  const result = await waitUntil(async () => {
-    const comparison = await page.evaluate(compareRepeats, TONE_FRAME_COUNT);
-    assert.ok(comparison.repeatCount > 4);
-    return comparison;
-  });
-  assert.equal(result.firstDifferentIndex, -1);
-  assert.ok(result.isAudible);
-});
-
-test('a dragged loop marker is saved, and the player bar follows the loop to the list', async testContext => {
-  const {page, documents} = await openSong(testContext, {files: TONE_FILES});
-  await getButton(page, 'Play Recording').waitFor();
-  await chooseMenuItem(page, 'Recording options', 'Loop start and end');
-  const waveform = page.getByRole('img', {name: 'Waveform'});
-
-  await waveform.hover({position: {x: 6, y: 50}});
-  const {x, y, width} = await waveform.boundingBox();
-  await page.mouse.down();
-  await page.mouse.move(x + width, y + 50, {steps: 5});
-  await page.mouse.up();
-
-  await waitUntil(() => {
-    const metadata = JSON.parse(
-      documents.readText(`media/${RECORDING_ID}.audio.json`),
+    const [, id] = await waitUntil(() => {
+      const match = documents
+        .readText('song.md')
+        .match(/^line one\n{{audio:(.+)}}\nline two\n$/);
+      assert.ok(match, documents.readText('song.md'));
+      return match;
+    });
+    const {durationMs} = JSON.parse(
+      documents.readText(`media/${id}.audio.json`),
     );
-    assert.deepEqual([metadata.loopStartMs, metadata.loopEndMs], [550, null]);
+    assert.ok(durationMs >= 4950, `durationMs is ${durationMs}`);
+    assert.equal(
+      documents.readBytes(`media/${id}.m4a`).toString('latin1', 4, 11),
+      'ftypM4A',
+    );
+    const length = new Date(durationMs + 500).toISOString().slice(15, 19);
+    await getButton(page, `Recording, ${length}`).waitFor();
   });
-  await getButton(page.getByRole('dialog'), 'Play Recording').click();
-  await getButton(page, 'Done').click();
-  await getButton(page, 'Back').click();
-  await getButton(
-    page.getByRole('toolbar', {name: 'Player'}),
-    'Pause Recording',
-  ).waitFor();
-});
 
-test('a backdrop tap and a swipe do not end a recording', async testContext => {
-  const {page} = await openApp(testContext, NO_ANIMATION);
-  await getButton(page, 'Record an idea').click();
-  await page.getByRole('timer').hover();
+  test('acceptance 6: a denied microphone shows the explanation and creates no file', async testContext => {
+    const {page, documents} = await openSong(testContext, {
+      files: {'song.md': 'line one\n'},
+      query: '?microphone=blocked',
+    });
 
-  await page.mouse.down();
-  await page.mouse.move(195, 840, {steps: 5});
-  await page.mouse.up();
-  await page.mouse.click(195, 200);
+    await getButton(page, 'Record').click();
 
-  await waitForElapsedSeconds(page, (await readElapsedSeconds(page)) + 1);
-  await getButton(page, 'Stop').click();
-  await getButton(page, 'Play Recording').waitFor();
-});
-
-test('a new recording plays', async testContext => {
-  const {page} = await openApp(testContext, NO_ANIMATION);
-  await page.evaluate(() => {
-    const {prototype} = window.HTMLMediaElement;
-    const {play} = prototype;
-    prototype.play = function () {
-      window.playedElement = this;
-      return play.call(this);
-    };
+    await page.getByText('Riffleaf needs the microphone').waitFor();
+    await getButton(page, 'Open Settings').waitFor();
+    assert.deepEqual(documents.listPaths(), ['song.md']);
+    assert.throws(() => documents.readBytes('.recordings'), {code: 'ENOENT'});
   });
-  await getButton(page, 'Record an idea').click();
-  await waitForElapsedSeconds(page, 1);
-  await getButton(page, 'Stop').click();
 
-  await getButton(page, 'Play Recording').click();
+  test('acceptance 7: a loop repeats with no gap while the typed text saves', async testContext => {
+    const {page, documents} = await openSong(testContext, {files: TONE_FILES});
+    await captureOutput(page);
 
-  await waitUntil(async () =>
-    assert.ok(
-      await page.evaluate(() => window.playedElement.played.end(0) > 0),
-    ),
-  );
+    await getButton(page, 'Loop').click();
+    await getButton(page, 'Play Recording').click();
+    await focusFirstLine(page);
+    await page.keyboard.type(' and a second half', {delay: 80});
+
+    await waitUntil(() =>
+      assert.match(
+        documents.readText('song.md'),
+        /^line one and a second half\n/,
+      ),
+    );
+    const result = await waitUntil(async () => {
+      const comparison = await page.evaluate(compareRepeats, TONE_FRAME_COUNT);
+      assert.ok(comparison.repeatCount > 4);
+      return comparison;
+    });
+    assert.equal(result.firstDifferentIndex, -1);
+    assert.ok(result.isAudible);
+  });
+
+  test('a dragged loop marker is saved, and the player bar follows the loop to the list', async testContext => {
+    const {page, documents} = await openSong(testContext, {files: TONE_FILES});
+    await getButton(page, 'Play Recording').waitFor();
+    await chooseMenuItem(page, 'Recording options', 'Loop start and end');
+    const waveform = page.getByRole('img', {name: 'Waveform'});
+
+    await waveform.hover({position: {x: 6, y: 50}});
+    const {x, y, width} = await waveform.boundingBox();
+    await page.mouse.down();
+    await page.mouse.move(x + width, y + 50, {steps: 5});
+    await page.mouse.up();
+
+    await waitUntil(() => {
+      const metadata = JSON.parse(
+        documents.readText(`media/${RECORDING_ID}.audio.json`),
+      );
+      assert.deepEqual([metadata.loopStartMs, metadata.loopEndMs], [550, null]);
+    });
+    await getButton(page.getByRole('dialog'), 'Play Recording').click();
+    await getButton(page, 'Done').click();
+    await getButton(page, 'Back').click();
+    await getButton(
+      page.getByRole('toolbar', {name: 'Player'}),
+      'Pause Recording',
+    ).waitFor();
+  });
+
+  test('a backdrop tap and a swipe do not end a recording', async testContext => {
+    const {page} = await openApp(testContext, NO_ANIMATION);
+    await getButton(page, 'Record an idea').click();
+    await page.getByRole('timer').hover();
+
+    await page.mouse.down();
+    await page.mouse.move(195, 840, {steps: 5});
+    await page.mouse.up();
+    await page.mouse.click(195, 200);
+
+    await waitForElapsedSeconds(page, (await readElapsedSeconds(page)) + 1);
+    await getButton(page, 'Stop').click();
+    await getButton(page, 'Play Recording').waitFor();
+  });
+
+  test('a new recording plays', async testContext => {
+    const {page} = await openApp(testContext, NO_ANIMATION);
+    await page.evaluate(() => {
+      const {prototype} = window.HTMLMediaElement;
+      const {play} = prototype;
+      prototype.play = function () {
+        window.playedElement = this;
+        return play.call(this);
+      };
+    });
+    await getButton(page, 'Record an idea').click();
+    await waitForElapsedSeconds(page, 1);
+    await getButton(page, 'Stop').click();
+
+    await getButton(page, 'Play Recording').click();
+
+    await waitUntil(async () =>
+      assert.ok(
+        await page.evaluate(() => window.playedElement.played.end(0) > 0),
+      ),
+    );
+  });
 });
