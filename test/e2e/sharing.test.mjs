@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import {test} from 'node:test';
+import {chooseMenuItem, typeAtEnd} from './support/actions.mjs';
 import {openApp, waitUntil} from './support/harness.mjs';
 
 const RECORDING_ID = '7c9e6679-7425-40de-944b-e07fc1f90ae7';
@@ -14,21 +15,10 @@ const SONG_FILES = {
   [`media/${RECORDING_ID}.m4a`]: readFileSync(AUDIO_FIXTURE_PATH),
 };
 
-async function chooseMenuItem(page, menuLabel, title) {
-  await page.getByRole('button', {name: menuLabel, exact: true}).click();
-  await page.getByRole('menuitem', {name: title}).click();
-}
-
 async function openFerry(testContext, files) {
   const app = await openApp(testContext, {files});
   await app.page.getByRole('button', {name: /^Ferry/}).click();
   return app;
-}
-
-async function typeAtEnd(page, text) {
-  await page.getByRole('button', {name: 'Continue writing'}).click();
-  await page.locator('[contenteditable]:focus').waitFor();
-  await page.keyboard.type(text);
 }
 
 async function waitForSharedFile({shareSheet}, fileName) {
