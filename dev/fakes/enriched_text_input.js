@@ -1,5 +1,8 @@
 import {useRef} from 'react';
 import {EnrichedTextInput} from 'react-native-enriched-html';
+import {formatInputHtml} from '../../src/formats/html/html_writer';
+import {createPlainLine} from '../../src/formats/markdown/line';
+import {LINE_BREAK_PATTERN} from '../../src/formats/markdown/note_lines';
 
 /** iOS keeps a U+200B in each empty styled line, and its offsets count it. */
 function toIosOffset(container, offset) {
@@ -15,6 +18,27 @@ function toIosOffset(container, offset) {
     lineStart += line.textContent.length + 1;
   }
   return offset + hiddenCount;
+}
+
+/** A phone pastes plain text as it is, and the web build drops its blank lines. */
+function pastePlainText(event) {
+  const {clipboardData, target} = event;
+  const text = clipboardData.getData('text/plain');
+  if (clipboardData.types.includes('text/html') || text.trim() === '') {
+    return;
+  }
+  event.preventDefault();
+  event.stopPropagation();
+  const lines = text.split(LINE_BREAK_PATTERN).map(createPlainLine);
+  const htmlData = new window.DataTransfer();
+  htmlData.setData('text/html', formatInputHtml(lines));
+  target.dispatchEvent(
+    new window.ClipboardEvent('paste', {
+      clipboardData: htmlData,
+      bubbles: true,
+      cancelable: true,
+    }),
+  );
 }
 
 /** The library's web build, with an iPhone's selection offsets and translucent highlight. */
@@ -36,7 +60,7 @@ export function BrowserEnrichedTextInput({
   }
 
   return (
-    <div ref={containerRef}>
+    <div ref={containerRef} onPasteCapture={pastePlainText}>
       <EnrichedTextInput
         {...inputProps}
         selectionColor={`${selectionColor}44`}

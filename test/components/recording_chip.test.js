@@ -4,7 +4,8 @@ import {View} from 'react-native';
 import {KeyboardController} from 'react-native-keyboard-controller';
 import {createRecordingFiles, METADATA_PATH} from '../support/recordings';
 import {advanceTime} from '../support/render_app';
-import {chooseMenuItem, press, renderEditor} from '../support/render_editor';
+import {chooseMenuItem, press} from '../support/editor_actions';
+import {renderEditor} from '../support/render_editor';
 
 function renderChips(metadata = {label: 'Verse'}) {
   const {'song.md': body, ...files} = createRecordingFiles({metadata});

@@ -2,7 +2,8 @@ import {screen} from '@testing-library/react-native';
 import {failWrites} from '../fakes/fs';
 import {RECORDING_ID} from '../support/recordings';
 import {advanceTime, renderApp} from '../support/render_app';
-import {NOTE_PATH, press, renderEditor} from '../support/render_editor';
+import {NOTE_PATH, press} from '../support/editor_actions';
+import {renderEditor} from '../support/render_editor';
 
 const SHEET_CLOSE_MS = 1000;
 

@@ -1,19 +1,11 @@
 import assert from 'node:assert/strict';
 import {readFileSync} from 'node:fs';
 import {test} from 'node:test';
+import {getButton, waitForCaret} from './support/actions.mjs';
 import {openApp, waitUntil} from './support/harness.mjs';
 
 const RECORDING_ID = '7c9e6679-7425-40de-944b-e07fc1f90ae7';
 const TONE_PATH = new URL('../fixtures/audio/tone_aac.m4a', import.meta.url);
-
-function getButton(page, name) {
-  return page.getByRole('button', {name, exact: true});
-}
-
-/** The browser's input takes the focus one frame after it is asked to. */
-function waitForCaret(page) {
-  return page.locator('[contenteditable]:focus').waitFor();
-}
 
 async function pressToolbarButton(page, name) {
   await getButton(page, name).click();
@@ -129,4 +121,23 @@ test('an edit leaves the other lines of a foreign file byte-identical', async t 
   await page.keyboard.type('s');
 
   await waitForSongText(documents, `${body}s`);
+});
+
+test('pasted lyrics keep their spaces and blank lines', async t => {
+  const lyrics = 'Dm    Bb\n  Salt on the window\n\n\nKettle on at five';
+  const {page, documents} = await openSong(t, '');
+
+  await page.evaluate(text => {
+    const clipboardData = new window.DataTransfer();
+    clipboardData.setData('text/plain', text);
+    window.document.activeElement.dispatchEvent(
+      new window.ClipboardEvent('paste', {
+        clipboardData,
+        bubbles: true,
+        cancelable: true,
+      }),
+    );
+  }, lyrics);
+
+  await waitForSongText(documents, lyrics);
 });

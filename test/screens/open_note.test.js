@@ -16,9 +16,9 @@ import {
   chooseMenuItem,
   NOTE_PATH,
   press,
-  renderEditor,
   typeText,
-} from '../support/render_editor';
+} from '../support/editor_actions';
+import {renderEditor} from '../support/render_editor';
 
 async function focusAndType(text) {
   await actOnInput(0, view => view.focus());

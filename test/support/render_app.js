@@ -1,13 +1,11 @@
-import {act, render} from '@testing-library/react-native';
+import {render} from '@testing-library/react-native';
 import {App} from '../../src/screens/App';
 import {createFakeEnrichedTextInput} from '../fakes/enriched_text_input';
 import {FakeMenuView} from '../fakes/menu_view';
+import {advanceTime} from './advance_time';
 import {createTestApp} from './create_test_app';
 
-/** Advances the fake clock by `durationMs` and renders the updates. */
-export function advanceTime(durationMs = 0) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
+export {advanceTime};
 
 /** Renders the whole app on the services of createTestApp(options). */
 export async function renderApp(options = {}) {

@@ -78,6 +78,8 @@ export class InputContent {
 
   detachView() {
     this.readUnreadText();
+    // The next view mounts without the blank lines typed at the end of this one.
+    this.text = joinLineTexts(trimTrailingBlankLines(this.lines));
     this.viewRef = null;
     this.isTouched = false;
     this.isLoading = false;

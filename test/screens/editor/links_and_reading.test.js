@@ -1,7 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {getNativeViews} from '../../fakes/enriched_text_input';
-import {advanceTime} from '../../support/render_app';
-import {actOnInput, press, renderEditor} from '../../support/render_editor';
+import {advanceTime} from '../../support/advance_time';
+import {actOnInput, press} from '../../support/editor_actions';
+import {renderEditorScreen} from '../../support/render_editor_screen';
 
 const SHEET_ANIMATION_MS = 1000;
 
@@ -11,7 +12,7 @@ async function submitSheet(buttonLabel) {
 }
 
 async function openLinkSheet(body, start, end) {
-  const app = await renderEditor(body);
+  const app = await renderEditorScreen(body);
   await actOnInput(0, view => view.select(start, end));
   await press('Link');
   return app;
@@ -79,7 +80,7 @@ describe('the link sheet', () => {
 
 describe('read mode', () => {
   it('opens links and bare URLs', async () => {
-    const {device} = await renderEditor(
+    const {device} = await renderEditorScreen(
       '[tab](https://a.example), https://b.example/take_2.',
     );
     await press('Read mode');
@@ -93,7 +94,7 @@ describe('read mode', () => {
   });
 
   it('opens nothing for a javascript: link', async () => {
-    const {device} = await renderEditor('[x](javascript:alert(1))');
+    const {device} = await renderEditorScreen('[x](javascript:alert(1))');
     await press('Read mode');
 
     fireEvent.press(screen.getByText('[x](javascript:alert(1))'));
@@ -102,7 +103,9 @@ describe('read mode', () => {
   });
 
   it('toggles a checkbox without an input that could raise the keyboard', async () => {
-    const {readAutosavedText} = await renderEditor('- [ ] milk\n- [ ] eggs\n');
+    const {readAutosavedText} = await renderEditorScreen(
+      '- [ ] milk\n- [ ] eggs\n',
+    );
     await press('Read mode');
 
     await press('eggs', 'checkbox');
@@ -112,7 +115,7 @@ describe('read mode', () => {
   });
 
   it('shows a toggled checkbox in the input afterwards', async () => {
-    await renderEditor('- [ ] milk');
+    await renderEditorScreen('- [ ] milk');
     await press('Read mode');
     await press('milk', 'checkbox');
 

@@ -4,14 +4,15 @@ import {getNativeViews} from '../../fakes/enriched_text_input';
 import {createICloudApp} from '../../support/icloud_app';
 import {advanceTime, renderApp} from '../../support/render_app';
 import {
+  actOnInput,
   chooseMenuItem,
   getInputTexts,
   NOTE_PATH,
   openSong,
   press,
-  renderEditor,
   settleEditor,
-} from '../../support/render_editor';
+} from '../../support/editor_actions';
+import {renderEditor} from '../../support/render_editor';
 
 const SETTLE_MS = 2000;
 
@@ -99,4 +100,16 @@ it('returns to the list, and writes no file again, after Delete note', async () 
 
   expect(getNativeViews()).toEqual([]);
   expect(files.listPaths()).toEqual([]);
+});
+
+it('puts a new tab at the caret and opens the tab editor', async () => {
+  const app = await renderEditor('one\ntwo');
+  await actOnInput(0, view => view.select(3));
+
+  await press('Insert tab');
+
+  expect(await app.readAutosavedText()).toMatch(
+    /^one\n\{\{tab:.{36}\}\}\ntwo$/,
+  );
+  expect(screen.getByLabelText('Digit 0')).toBeOnTheScreen();
 });

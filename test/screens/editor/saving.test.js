@@ -1,5 +1,5 @@
-import {act, screen} from '@testing-library/react-native';
-import {advanceTime} from '../../support/render_app';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {advanceTime} from '../../support/advance_time';
 import {
   actOnInput,
   chooseMenuItem,
@@ -7,10 +7,10 @@ import {
   getInputTexts,
   NOTE_PATH,
   press,
-  renderEditor,
   settleEditor,
   typeText,
-} from '../../support/render_editor';
+} from '../../support/editor_actions';
+import {renderEditorScreen} from '../../support/render_editor_screen';
 
 const LONG_TEXT = 'Salt on the window\n'.repeat(100);
 
@@ -28,7 +28,7 @@ describe.each([
   const expectedBody = body.replace('end', 'ends');
 
   it('reaches the file on Back', async () => {
-    const {files} = await renderEditor(body);
+    const {files} = await renderEditorScreen(body);
     await actOnInput(0, view => view.select());
 
     getFocusedView().type('s');
@@ -38,7 +38,7 @@ describe.each([
   });
 
   it('reaches the file when the app leaves the foreground', async () => {
-    const {device, files} = await renderEditor(body);
+    const {device, files} = await renderEditorScreen(body);
     await actOnInput(0, view => view.select());
 
     await typeText('s');
@@ -48,7 +48,7 @@ describe.each([
   });
 
   it('reaches the file when the input unmounts without notice', async () => {
-    const {files} = await renderEditor(body);
+    const {files} = await renderEditorScreen(body);
     await actOnInput(0, view => view.select());
 
     await typeText('s');
@@ -59,9 +59,23 @@ describe.each([
   });
 });
 
+it('saves at once when two saves ask the input for its HTML in one frame', async () => {
+  const {files} = await renderEditorScreen('one');
+  await actOnInput(0, view => view.select());
+  await typeText('!');
+
+  fireEvent(screen.getByLabelText('Title'), 'blur');
+  await press('Done');
+
+  expect(files.readText(NOTE_PATH)).toBe('one!');
+  expect(getFocusedView()).toBeUndefined();
+});
+
 describe('a long block', () => {
   it('saves unstyled typing without building HTML', async () => {
-    const {readAutosavedText} = await renderEditor(`# Verse\n${LONG_TEXT}end`);
+    const {readAutosavedText} = await renderEditorScreen(
+      `# Verse\n${LONG_TEXT}end`,
+    );
     await actOnInput(0, view => view.select());
 
     await typeText('s\nmore');
@@ -71,7 +85,7 @@ describe('a long block', () => {
   });
 
   it('saves a change of style', async () => {
-    const {readAutosavedText} = await renderEditor(LONG_TEXT);
+    const {readAutosavedText} = await renderEditorScreen(LONG_TEXT);
     await actOnInput(0, view => view.select(0, 4));
 
     await press('Italic');
@@ -80,7 +94,9 @@ describe('a long block', () => {
   });
 
   it('saves a tap on a checkbox', async () => {
-    const {readAutosavedText} = await renderEditor(`- [ ] milk\n${LONG_TEXT}`);
+    const {readAutosavedText} = await renderEditorScreen(
+      `- [ ] milk\n${LONG_TEXT}`,
+    );
 
     await actOnInput(0, view => view.tapCheckbox(0));
 
@@ -88,7 +104,9 @@ describe('a long block', () => {
   });
 
   it('saves a Backspace that removes only the style of a line', async () => {
-    const {readAutosavedText} = await renderEditor(`- [ ] milk\n${LONG_TEXT}`);
+    const {readAutosavedText} = await renderEditorScreen(
+      `- [ ] milk\n${LONG_TEXT}`,
+    );
     await actOnInput(0, view => view.select(0));
     await readAutosavedText();
 
@@ -98,7 +116,7 @@ describe('a long block', () => {
   });
 
   it('undoes typing that has not been saved yet', async () => {
-    await renderEditor(`${LONG_TEXT}end`);
+    await renderEditorScreen(`${LONG_TEXT}end`);
     await actOnInput(0, view => view.select());
     await typeText('s');
 
@@ -110,7 +128,7 @@ describe('a long block', () => {
 
 describe('undo and redo', () => {
   async function renderWithTwoEdits() {
-    const app = await renderEditor('_a_ z');
+    const app = await renderEditorScreen('_a_ z');
     await actOnInput(0, view => view.select(2));
     await typeText('one');
     await advanceTime(1000);
@@ -138,7 +156,7 @@ describe('undo and redo', () => {
 });
 
 it('shows a change made outside the app, and clears the undo history', async () => {
-  const {device, files} = await renderEditor('one');
+  const {device, files} = await renderEditorScreen('one');
   await actOnInput(0, view => view.select());
   await typeText('!');
   await setAppState(device, 'background');

@@ -6,12 +6,11 @@ import {
   getFocusedView,
   getInputTexts,
   NOTE_PATH,
-  openSong,
   press,
-  renderEditor,
   settleEditor,
   typeText,
-} from '../../support/render_editor';
+} from '../../support/editor_actions';
+import {renderEditorScreen} from '../../support/render_editor_screen';
 
 describe('exact text', () => {
   it.each([
@@ -19,7 +18,7 @@ describe('exact text', () => {
     '[Chorus] F#m, slide 9\\7, https://example.com/slow_take_2',
     '  G   D  é🎸',
   ])('saves the typed text %j as the same bytes', async text => {
-    const {readAutosavedText} = await renderEditor('');
+    const {readAutosavedText} = await renderEditorScreen('');
 
     await actOnInput(0, view => view.select());
     await typeText(text);
@@ -29,12 +28,12 @@ describe('exact text', () => {
 
   it('shows typed HTML and Markdown as the same text after reopening', async () => {
     const text = '<b>loud</b> & <script>x</script>\n# one *two*\n- three';
-    await renderEditor('');
+    const {openNote} = await renderEditorScreen('');
     await actOnInput(0, view => view.select());
     await typeText(text);
 
     await press('Back');
-    await openSong();
+    await openNote();
 
     expect(getInputTexts()).toEqual([text]);
   });
@@ -42,7 +41,7 @@ describe('exact text', () => {
   it('keeps a chord line byte-identical while another line is edited three times', async () => {
     const chordLine =
       '[Chorus] F#m, slide 9\\7, https://example.com/slow_take_2';
-    const {readAutosavedText} = await renderEditor(`${chordLine}\nla`);
+    const {readAutosavedText} = await renderEditorScreen(`${chordLine}\nla`);
     await actOnInput(0, view => view.select());
 
     for (const expectedLine of ['la!', 'la!!', 'la!!!']) {
@@ -53,7 +52,7 @@ describe('exact text', () => {
 
   it('saves every space of an edited, indented line as U+0020', async () => {
     const body = 'Dm        Bb\n    Salt on the window';
-    const {readAutosavedText} = await renderEditor(body);
+    const {readAutosavedText} = await renderEditorScreen(body);
 
     await actOnInput(0, view => view.select());
     await typeText('s');
@@ -63,7 +62,7 @@ describe('exact text', () => {
 
   it('edits the body below a BOM and front matter', async () => {
     const header = '\uFEFF---\ntitle: Song\n# rehearsal copy\ntake: 007\n---\n';
-    const {readAutosavedText} = await renderEditor(`${header}# Verse\n`);
+    const {readAutosavedText} = await renderEditorScreen(`${header}# Verse\n`);
 
     await actOnInput(0, view => view.select());
     await typeText(' 1');
@@ -72,7 +71,9 @@ describe('exact text', () => {
   });
 
   it('writes nothing when a note is opened, tapped and closed', async () => {
-    const {device} = await renderEditor('# __Big__\n\t* a  \n> _q_\n\n\n');
+    const {device} = await renderEditorScreen(
+      '# __Big__\n\t* a  \n> _q_\n\n\n',
+    );
     const writeFile = jest.spyOn(device.fs, 'writeFile');
 
     await actOnInput(0, view => view.select(3));
@@ -84,7 +85,7 @@ describe('exact text', () => {
 
 describe('styles', () => {
   it('saves overlapping bold and italic so that they reopen unchanged', async () => {
-    await renderEditor('abc');
+    const {openNote} = await renderEditorScreen('abc');
     await actOnInput(0, view => view.select(0, 2));
     await press('Bold');
     await actOnInput(0, view => view.select(1, 3));
@@ -92,14 +93,14 @@ describe('styles', () => {
     const {html} = getFocusedView();
 
     await press('Back');
-    await openSong();
+    await openNote();
 
     expect(html).toMatch(/<b>a.*<i>b.*<i>c/);
     expect(getNativeViews()[0].html).toBe(html);
   });
 
   it('marks the toolbar button of the style at the caret', async () => {
-    await renderEditor('## Chorus\nline');
+    await renderEditorScreen('## Chorus\nline');
 
     await actOnInput(0, view => view.select(2));
 
@@ -108,8 +109,21 @@ describe('styles', () => {
     );
   });
 
+  it('steps through both headings with one button on a narrow screen', async () => {
+    const {readAutosavedText} = await renderEditorScreen('Verse');
+    fireEvent(screen.getByTestId('format-toolbar'), 'layout', {
+      nativeEvent: {layout: {width: 320}},
+    });
+    await actOnInput(0, view => view.select());
+
+    for (const expectedBody of ['# Verse', '## Verse', 'Verse']) {
+      await press('Heading');
+      expect(await readAutosavedText()).toBe(expectedBody);
+    }
+  });
+
   it('starts a new line for a line style chosen without a caret', async () => {
-    const {readAutosavedText} = await renderEditor('Shop');
+    const {readAutosavedText} = await renderEditorScreen('Shop');
 
     await press('Checklist');
     await typeText('milk');
@@ -118,7 +132,7 @@ describe('styles', () => {
   });
 
   it('removes pasted fonts and colors, and keeps the caret after the paste', async () => {
-    const {readAutosavedText} = await renderEditor('()');
+    const {readAutosavedText} = await renderEditorScreen('()');
     await actOnInput(0, view => view.select(1));
 
     await actOnInput(0, view =>
@@ -133,7 +147,7 @@ describe('styles', () => {
 
 describe('checklists', () => {
   it('keeps CRLF line endings when an item is checked', async () => {
-    const {readAutosavedText} = await renderEditor(
+    const {readAutosavedText} = await renderEditorScreen(
       '## Bridge\r\n- [ ] find a rhyme\r\n',
     );
 
@@ -145,7 +159,7 @@ describe('checklists', () => {
   });
 
   it('toggles the tapped one of two equal items, and keeps each bullet', async () => {
-    const {readAutosavedText} = await renderEditor(
+    const {readAutosavedText} = await renderEditorScreen(
       '- [ ] strings\n- [ ] strings\n* [X] capo',
     );
 
@@ -158,7 +172,7 @@ describe('checklists', () => {
   });
 
   it('leaves the list on Return in an empty item', async () => {
-    const {readAutosavedText} = await renderEditor('- [ ] milk');
+    const {readAutosavedText} = await renderEditorScreen('- [ ] milk');
     await actOnInput(0, view => view.select());
 
     await typeText('\n');
@@ -169,7 +183,9 @@ describe('checklists', () => {
   });
 
   it('clears every checkbox with Uncheck all', async () => {
-    const {readAutosavedText} = await renderEditor('- [x] _milk_\n* [X] eggs');
+    const {readAutosavedText} = await renderEditorScreen(
+      '- [x] _milk_\n* [X] eggs',
+    );
 
     await chooseMenuItem('More', 'Uncheck all');
 
@@ -178,7 +194,7 @@ describe('checklists', () => {
   });
 
   it('offers no Uncheck all in a note without a checklist', async () => {
-    await renderEditor('verse');
+    await renderEditorScreen('verse');
 
     await press('More');
 
@@ -188,7 +204,7 @@ describe('checklists', () => {
 
 describe('title', () => {
   it('moves the caret to the body on Return', async () => {
-    await renderEditor('verse');
+    await renderEditorScreen('verse');
 
     fireEvent(screen.getByLabelText('Title'), 'submitEditing');
     await settleEditor();
@@ -197,7 +213,7 @@ describe('title', () => {
   });
 
   it('takes 120 characters, counting an emoji as one', async () => {
-    await renderEditor('verse');
+    await renderEditorScreen('verse');
 
     fireEvent.changeText(screen.getByLabelText('Title'), '🎸'.repeat(121));
 
@@ -205,7 +221,7 @@ describe('title', () => {
   });
 
   it('renames the file when the field loses the focus', async () => {
-    const {files} = await renderEditor('verse');
+    const {files} = await renderEditorScreen('verse');
 
     fireEvent.changeText(screen.getByLabelText('Title'), 'Low Tide');
     fireEvent(screen.getByLabelText('Title'), 'blur');
@@ -217,7 +233,7 @@ describe('title', () => {
 });
 
 it('copies all text with list marks and URLs', async () => {
-  const {device} = await renderEditor(
+  const {device} = await renderEditorScreen(
     '# Shop\n- [x] **milk**\n- [ ] [strings](https://example.com)\n',
   );
 
