@@ -73,8 +73,10 @@ export const UnavailableChip = observer(function UnavailableChip({
         <AppText variant="caption" color="textSecondary">
           {caption ?? message ?? TYPE_NAMES[type]}
         </AppText>
+        {retryLabel && onRetry && (
+          <Button label={retryLabel} style={styles.retry} onPress={onRetry} />
+        )}
       </View>
-      {retryLabel && onRetry && <Button label={retryLabel} onPress={onRetry} />}
       {menuActions.length > 0 && (
         <MenuButton
           label={`${TYPE_NAMES[type]} options`}
@@ -92,7 +94,7 @@ const useStyles = createStyleHook(colors => ({
     padding: 8,
     paddingRight: 0,
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
   },
   selected: {borderColor: colors.accent},
   disc: {
@@ -103,5 +105,6 @@ const useStyles = createStyleHook(colors => ({
     justifyContent: 'center',
     backgroundColor: colors.fill,
   },
-  titles: {flex: 1, paddingHorizontal: 10},
+  retry: {alignSelf: 'flex-start', marginLeft: -8, marginBottom: -8},
+  titles: {flex: 1, paddingLeft: 10, paddingTop: 2},
 }));
