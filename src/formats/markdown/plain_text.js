@@ -4,8 +4,6 @@ import {joinLineTexts} from './line';
 import {getLinePrefix, parseLine} from './line_parser';
 import {LINE_BREAK_PATTERN, parseNoteLines} from './note_lines';
 
-const FENCE_PATTERN = /```|~~~/;
-
 function getLineText(source) {
   return hasInlineMarkup(source)
     ? parseLine(source).text
@@ -14,9 +12,12 @@ function getLineText(source) {
 
 /** Returns `body` without markup or token markers, one line per source line. */
 export function toPlainText(body) {
+  // Hermes splits at a string much faster than at a pattern.
+  const separator = body.includes('\r') ? LINE_BREAK_PATTERN : '\n';
   // Only a code fence needs the whole line model, which is slower to build.
-  const text = FENCE_PATTERN.test(body)
-    ? joinLineTexts(parseNoteLines(body))
-    : body.split(LINE_BREAK_PATTERN).map(getLineText).join('\n');
+  const text =
+    body.includes('```') || body.includes('~~~')
+      ? joinLineTexts(parseNoteLines(body))
+      : body.split(separator).map(getLineText).join('\n');
   return text.replace(TOKEN_MARKER_PATTERN, '');
 }
