@@ -20,8 +20,11 @@ function compareInTreeOrder(first, second) {
   }
   const [firstName, secondName] = [firstNames[index], secondNames[index]];
   return (
-    getCollisionKey(firstName).localeCompare(getCollisionKey(secondName)) ||
-    (firstName < secondName ? -1 : 1)
+    getCollisionKey(firstName).localeCompare(
+      getCollisionKey(secondName),
+      undefined,
+      {numeric: true},
+    ) || (firstName < secondName ? -1 : 1)
   );
 }
 

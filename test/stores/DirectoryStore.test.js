@@ -150,3 +150,14 @@ describe('deleteDirectory', () => {
     },
   );
 });
+
+it('sorts numbers in directory names by value', async () => {
+  const {directoryStore} = await createTestApp({
+    files: {'Set 10/a.md': '', 'Set 2/a.md': ''},
+  });
+
+  expect(directoryStore.directories.map(({name}) => name)).toEqual([
+    'Set 2',
+    'Set 10',
+  ]);
+});
