@@ -1,5 +1,6 @@
 import {useRef} from 'react';
 import {EnrichedTextInput} from 'react-native-enriched-html';
+import {escapeHrefs} from '../../src/formats/html/html_reader';
 import {formatInputHtml} from '../../src/formats/html/html_writer';
 import {createPlainLine} from '../../src/formats/markdown/line';
 import {LINE_BREAK_PATTERN} from '../../src/formats/markdown/note_lines';
@@ -41,13 +42,22 @@ function pastePlainText(event) {
   );
 }
 
-/** The library's web build, with an iPhone's selection offsets and translucent highlight. */
+/** The library's web build, with an iPhone's offsets, hrefs, paste and highlight. */
 export function BrowserEnrichedTextInput({
+  ref,
+  defaultValue,
   onChangeSelection,
   selectionColor,
   ...inputProps
 }) {
   const containerRef = useRef(null);
+
+  function attachHandle(handle) {
+    ref.current = handle && {
+      ...handle,
+      setValue: html => handle.setValue(escapeHrefs(html)),
+    };
+  }
 
   function reportSelection({nativeEvent}) {
     onChangeSelection({
@@ -63,6 +73,8 @@ export function BrowserEnrichedTextInput({
     <div ref={containerRef} onPasteCapture={pastePlainText}>
       <EnrichedTextInput
         {...inputProps}
+        ref={attachHandle}
+        defaultValue={escapeHrefs(defaultValue)}
         selectionColor={`${selectionColor}44`}
         onChangeSelection={reportSelection}
       />

@@ -115,7 +115,7 @@ test('Return on an empty checklist item leaves the list', async t => {
 
 test('an edit leaves the other lines of a foreign file byte-identical', async t => {
   const body =
-    '# __Big__\r\n\tDm    Bb  \r\n* [X] _capo_\r\n>\r\n> [a](https://a.example/?b=1&c=2)\r\n\r\n+ \r\n<u>x</u>\u00a0\r\nend';
+    '# __Big__\r\n\tDm    Bb  \r\n* [X] _capo_\r\n>\r\n> [a](https://a.example/?b=1&reg_id=2)\r\n\r\n+ \r\n<u>x</u>\u00a0\r\nend';
   const {page, documents} = await openSong(t, body);
 
   await page.keyboard.type('s');

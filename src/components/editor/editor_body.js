@@ -46,7 +46,8 @@ function useScrollToAppendedToken(editor) {
   function onContentSizeChange() {
     if (isPendingRef.current) {
       isPendingRef.current = false;
-      scrollViewRef.current.scrollToEnd();
+      // An animation would mount every section that it passes.
+      scrollViewRef.current.scrollToEnd({animated: false});
     }
   }
   return {ref: scrollViewRef, onContentSizeChange};

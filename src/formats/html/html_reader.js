@@ -123,6 +123,13 @@ class LineCollector {
   }
 }
 
+/** The native inputs write an href raw, so "&reg_id=5" would decode to "®_id=5". */
+export function escapeHrefs(html) {
+  return html.replace(/<a href="[^"]*/g, tag =>
+    tag.replace(/&(?!amp;)/g, '&amp;'),
+  );
+}
+
 /**
  * Parses the HTML of an EnrichedTextInput. `hasUnsupportedMarkup` is true when
  * it has styles that `lines` do not hold, such as a pasted font or color.
@@ -131,7 +138,7 @@ export function parseInputHtml(html) {
   const collector = new LineCollector();
   const parser = new Parser(collector);
   // Most lines have no inline tags or entities, and need no parser.
-  const parts = html.split(PLAIN_LINE_PATTERN);
+  const parts = escapeHrefs(html).split(PLAIN_LINE_PATTERN);
   parser.write(parts[0]);
   for (let index = 1; index < parts.length; index += 3) {
     collector.addPlainLine(parts[index], parts[index + 1]);

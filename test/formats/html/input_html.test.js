@@ -53,3 +53,11 @@ describe('formatInputHtml', () => {
     expect(formatInputHtml(parseNoteLines(body))).toBe(`<html>${html}</html>`);
   });
 });
+
+it('keeps a URL parameter whose name starts like an entity', () => {
+  const url = 'https://a.example/?b=1&reg_id=5';
+
+  const {lines} = parseInputHtml(`<html><p><a href="${url}">a</a></p></html>`);
+
+  expect(lines[0].runs[0].url).toBe(url);
+});
