@@ -13,7 +13,7 @@ import {ChipViewportProvider, useChipViewport} from '../playback/chip_viewport';
 import {PlayerBar} from '../playback/player_bar';
 import {FormatToolbar} from './format_toolbar';
 import {NoteSections} from './note_sections';
-import {ScrollWindow} from './scroll_window';
+import {SectionMounter} from './section_mounter';
 import {TitleField} from './title_field';
 
 const CARET_MARGIN = TEXT_STYLES.body.lineHeight;
@@ -61,14 +61,14 @@ export const EditorBody = observer(function EditorBody({
   const styles = useStyles();
   const {bottom} = useSafeAreaInsets();
   const viewport = useChipViewport();
-  const [scrollWindow] = useState(() => new ScrollWindow());
+  const [sectionMounter] = useState(() => new SectionMounter());
   const [barsHeight, setBarsHeight] = useState(0);
   const {isReadMode} = editor;
   const appendScrollProps = useScrollToAppendedToken(editor);
   useKeyboardVisibility(editor.caret);
 
   function handleScroll({nativeEvent}) {
-    scrollWindow.update({top: nativeEvent.contentOffset.y});
+    sectionMounter.setViewport({top: nativeEvent.contentOffset.y});
     viewport.onScroll();
   }
 
@@ -78,7 +78,7 @@ export const EditorBody = observer(function EditorBody({
         ref={viewport.viewportRef}
         collapsable={false}
         onLayout={({nativeEvent}) =>
-          scrollWindow.update({height: nativeEvent.layout.height})
+          sectionMounter.setViewport({height: nativeEvent.layout.height})
         }
         style={styles.viewport}>
         <KeyboardAwareScrollView
@@ -89,7 +89,7 @@ export const EditorBody = observer(function EditorBody({
           onScroll={handleScroll}
           contentContainerStyle={styles.content}>
           <TitleField editor={editor} shouldFocus={shouldFocusTitle} />
-          <NoteSections editor={editor} scrollWindow={scrollWindow} />
+          <NoteSections editor={editor} sectionMounter={sectionMounter} />
           {isReadMode ? (
             <View style={styles.end} />
           ) : (

@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react';
-import {useEffect, useRef} from 'react';
+import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {TEXT_MARGIN} from '../../theme/metrics';
 import {TEXT_STYLES} from '../../theme/typography';
@@ -21,28 +21,6 @@ function estimateHeight({input, token}) {
   return (
     rowCount * TEXT_STYLES.body.lineHeight + (token ? ESTIMATED_CHIP_HEIGHT : 0)
   );
-}
-
-/** Returns the onLayout handler of a view that mounts `input` when it is near. */
-function useMountWhenNear(input, isEager, scrollWindow) {
-  const layoutRef = useRef(null);
-  useEffect(() => {
-    if (isEager) {
-      input.requestView();
-    }
-    return scrollWindow.subscribe(() => {
-      if (scrollWindow.isNear(layoutRef.current)) {
-        input.requestView();
-      }
-    });
-  }, [input, isEager, scrollWindow]);
-
-  return ({nativeEvent}) => {
-    layoutRef.current = nativeEvent.layout;
-    if (scrollWindow.isNear(nativeEvent.layout)) {
-      input.requestView();
-    }
-  };
 }
 
 /** The text of a section. An empty block is a gap that opens when pressed. */
@@ -91,18 +69,25 @@ export const NoteSection = observer(function NoteSection({
   editor,
   section,
   index,
-  scrollWindow,
+  sectionMounter,
   onRemoveToken,
 }) {
   const {input, token, tokenKey} = section;
   const isEager = index < EAGER_SECTION_COUNT;
-  const handleLayout = useMountWhenNear(input, isEager, scrollWindow);
+  // The section stays mounted when new tokens above it raise its index.
+  useEffect(() => {
+    if (isEager) {
+      input.requestView();
+    }
+  }, [input, isEager]);
 
   if (!isEager && !input.isRequested) {
     return (
       <View
         testID="distant-section"
-        onLayout={handleLayout}
+        onLayout={({nativeEvent}) =>
+          sectionMounter.setLayout(input, nativeEvent.layout)
+        }
         style={{height: estimateHeight(section)}}
       />
     );

@@ -6,7 +6,7 @@ import {useRemoveToken} from './use_remove_token';
 /** The note's sections, as direct children of the scroll view. */
 export const NoteSections = observer(function NoteSections({
   editor,
-  scrollWindow,
+  sectionMounter,
 }) {
   const removeToken = useRemoveToken(editor);
   useEffect(
@@ -20,7 +20,7 @@ export const NoteSections = observer(function NoteSections({
       editor={editor}
       section={section}
       index={index}
-      scrollWindow={scrollWindow}
+      sectionMounter={sectionMounter}
       onRemoveToken={removeToken}
     />
   ));
