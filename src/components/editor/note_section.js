@@ -10,7 +10,7 @@ import {TokenRow} from './token_row';
 
 const EAGER_SECTION_COUNT = 3;
 const ESTIMATED_ROW_LENGTH = 48;
-const ESTIMATED_CHIP_HEIGHT = 72;
+const ESTIMATED_CHIP_HEIGHTS = {audio: 76, tab: 128};
 
 function estimateHeight({input, token}) {
   const rowCount = input.content.lines.reduce(
@@ -19,7 +19,8 @@ function estimateHeight({input, token}) {
     0,
   );
   return (
-    rowCount * TEXT_STYLES.body.lineHeight + (token ? ESTIMATED_CHIP_HEIGHT : 0)
+    rowCount * TEXT_STYLES.body.lineHeight +
+    (token ? ESTIMATED_CHIP_HEIGHTS[token.type] : 0)
   );
 }
 
