@@ -74,7 +74,8 @@ export const NoteSection = observer(function NoteSection({
   onRemoveToken,
 }) {
   const {input, token, tokenKey} = section;
-  const isEager = index < EAGER_SECTION_COUNT;
+  // The part above a block break is taller than the screen.
+  const isEager = index < EAGER_SECTION_COUNT && !section.hasBreakAbove;
   // The section stays mounted when new tokens above it raise its index.
   useEffect(() => {
     if (isEager) {
