@@ -1,14 +1,14 @@
 import {Buffer} from 'buffer';
-import {setHeaderFields} from '../src/formats/front_matter';
-import {createSlug} from '../src/formats/note_names';
-import {computePeaks} from '../src/formats/peaks';
-import {serializeRecordingJson} from '../src/formats/recording_json';
-import {serializeTabJson} from '../src/formats/tab_json';
 import {
   getAudioMetadataPath,
   getAudioPath,
   getTabPath,
-} from '../src/formats/tokens';
+} from '../src/formats/media_paths';
+import {setHeaderFields} from '../src/formats/notes/front_matter';
+import {createSlug} from '../src/formats/notes/note_names';
+import {computePeaks} from '../src/formats/recordings/peaks';
+import {serializeRecordingJson} from '../src/formats/recordings/recording_json';
+import {serializeTabJson} from '../src/formats/tabs/tab_json';
 import {createId} from '../src/utils/ids';
 import {getParentPath, joinPath} from '../src/utils/paths';
 import {DOCUMENTS_PATH} from '../test/fakes/fs';

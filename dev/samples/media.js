@@ -1,5 +1,5 @@
-import {createEmptyColumn} from '../../src/formats/tab';
-import {STANDARD_TUNING} from '../../src/formats/tunings';
+import {createEmptyColumn} from '../../src/formats/tabs/tab';
+import {STANDARD_TUNING} from '../../src/formats/tabs/tunings';
 import introRiffUrl from './intro_riff.m4a';
 import verseMelodyUrl from './verse_melody.m4a';
 

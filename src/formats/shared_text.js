@@ -3,7 +3,7 @@
 import {formatLength} from '../utils/duration';
 import {createLine} from './markdown/line';
 import {formatLine} from './markdown/line_formatter';
-import {formatAsciiTab} from './tab_ascii';
+import {formatAsciiTab} from './tabs/tab_ascii';
 import {formatTokenMarker, TOKEN_MARKER_PATTERN} from './tokens';
 
 /** Escapes `text` where Markdown would read it as markup. */

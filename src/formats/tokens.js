@@ -1,11 +1,6 @@
 // A token is a note's reference to a media file: {type: 'audio' | 'tab', id}.
-
-export const MEDIA_DIRECTORY = 'media';
-
-export const UUID_SOURCE =
-  '[0-9a-fA-F]{8}(?:-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}';
-
-const UUID_PATTERN = new RegExp(`^${UUID_SOURCE}$`);
+import {UUID_SOURCE} from '../utils/ids';
+import {getLineEnding} from './notes/front_matter';
 
 /** Matches every token marker, and captures its type and id. */
 export const TOKEN_MARKER_PATTERN = new RegExp(
@@ -25,26 +20,41 @@ export function findTokens(body) {
   }));
 }
 
-function buildMediaPath(id, extension) {
-  if (!UUID_PATTERN.test(id)) {
-    throw new Error(`id must be a UUID, received ${JSON.stringify(id)}`);
+/** Returns the tokens of `body` in order, without repeats. */
+export function findDistinctTokens(body) {
+  if (!body.includes('{{')) {
+    return [];
   }
-  return `${MEDIA_DIRECTORY}/${id}.${extension}`;
+  const pairs = findTokens(body).map(token => [token.type + token.id, token]);
+  return [...new Map(pairs).values()];
 }
 
-export function getAudioPath(id) {
-  return buildMediaPath(id, 'm4a');
+export function getTokenIds(tokens, type) {
+  return tokens.filter(token => token.type === type).map(({id}) => id);
 }
 
-export function getAudioMetadataPath(id) {
-  return buildMediaPath(id, 'audio.json');
+/** Repoints the tab markers of `body`. `tabIds` maps old ids to new ones. */
+export function replaceTabMarkers(body, tabIds) {
+  return body.replace(TOKEN_MARKER_PATTERN, (marker, type, id) =>
+    type === 'tab' && tabIds.has(id)
+      ? formatTokenMarker({type, id: tabIds.get(id)})
+      : marker,
+  );
 }
 
-export function getTabPath(id) {
-  return buildMediaPath(id, 'tab.json');
-}
-
-/** Returns the path of the file that `token` cannot do without. */
-export function getMediaPath({type, id}) {
-  return type === 'audio' ? getAudioPath(id) : getTabPath(id);
+/**
+ * Adds the marker of `token` on its own line: after the line of `afterToken` if
+ * `body` has it, and otherwise at the end.
+ */
+export function insertTokenMarker(body, token, afterToken) {
+  const marker = formatTokenMarker(token);
+  const lineEnding = getLineEnding(body);
+  const anchor = afterToken ? body.indexOf(formatTokenMarker(afterToken)) : -1;
+  const lineEnd = anchor === -1 ? -1 : body.indexOf(lineEnding, anchor);
+  const position = lineEnd === -1 ? body.length : lineEnd + lineEnding.length;
+  const head = body.slice(0, position);
+  const line = /[\r\n]$/.test(head)
+    ? marker + lineEnding
+    : (head && lineEnding) + marker;
+  return head + line + body.slice(position);
 }

@@ -2,13 +2,13 @@ import {AudioEngine} from '../api/AudioEngine';
 import {MicrophonePermission} from '../api/MicrophonePermission';
 import {SoundPlayer} from '../api/SoundPlayer';
 import {SoundRecorder} from '../api/SoundRecorder';
-import {LoopPlayerFactory} from '../audio/LoopPlayer';
+import {LoopPlayerFactory} from '../audio/playback/LoopPlayer';
 import {PendingRecordingFiles} from '../storage/PendingRecordingFiles';
 import {RecordingFiles} from '../storage/RecordingFiles';
-import {PendingRecordingStore} from '../stores/PendingRecordingStore';
-import {PlaybackStore} from '../stores/PlaybackStore';
-import {RecorderStore} from '../stores/RecorderStore';
-import {RecordingStore} from '../stores/RecordingStore';
+import {PendingRecordingStore} from '../stores/recordings/PendingRecordingStore';
+import {PlaybackStore} from '../stores/recordings/PlaybackStore';
+import {RecorderStore} from '../stores/recordings/RecorderStore';
+import {RecordingStore} from '../stores/recordings/RecordingStore';
 
 function createPlaybackStore(device, services) {
   const {audioEngine, mediaStore, storageRoot} = services;

@@ -1,5 +1,5 @@
-import {NoteListStore} from '../stores/NoteListStore';
-import {SearchStore} from '../stores/SearchStore';
+import {NoteListStore} from '../stores/browse/NoteListStore';
+import {SearchStore} from '../stores/browse/SearchStore';
 
 export function createBrowseServices(device, services) {
   const searchStore = new SearchStore(services);

@@ -1,11 +1,11 @@
 import {autorun} from 'mobx';
 import {ICloudContainer} from '../api/ICloudContainer';
-import {LocationJournal} from '../storage/LocationJournal';
-import {LocationResolver} from '../storage/LocationResolver';
-import {StorageLocations} from '../storage/StorageLocations';
+import {LocationJournal} from '../storage/location/LocationJournal';
+import {LocationResolver} from '../storage/location/LocationResolver';
+import {StorageLocations} from '../storage/location/StorageLocations';
 import {StorageRoot} from '../storage/StorageRoot';
-import {buildLocationBanner} from '../stores/location_messages';
-import {LocationStore} from '../stores/LocationStore';
+import {buildLocationBanner} from '../stores/location/location_messages';
+import {LocationStore} from '../stores/location/LocationStore';
 
 const BANNER_KEY = 'location';
 

@@ -1,6 +1,6 @@
 import {TabFiles} from '../storage/TabFiles';
-import {TabConflictLinker} from '../stores/TabConflictLinker';
-import {TabStore} from '../stores/TabStore';
+import {TabConflictLinker} from '../stores/tabs/TabConflictLinker';
+import {TabStore} from '../stores/tabs/TabStore';
 
 export function createTabServices(device, services) {
   const {lifecycle, mediaStore, noteStore, storageRoot} = services;

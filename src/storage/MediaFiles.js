@@ -1,33 +1,10 @@
-import {replaceTabIds} from '../formats/tab_json';
 import {
   getAudioMetadataPath,
   getMediaPath,
   getTabPath,
-  UUID_SOURCE,
-} from '../formats/tokens';
+} from '../formats/media_paths';
+import {replaceTabIds} from '../formats/tabs/tab_json';
 import {createId} from '../utils/ids';
-
-const FILE_NAME_PATTERN = new RegExp(
-  `^(${UUID_SOURCE})\\.(m4a|audio\\.json|tab\\.json)$`,
-);
-
-/**
- * Returns {token, isPrimary, nameKey} for a file in the media directory, or null
- * for a foreign file. `nameKey` is the JSON key that holds its name, if any.
- */
-export function parseMediaFileName(fileName) {
-  const [, id, extension] = FILE_NAME_PATTERN.exec(fileName) ?? [];
-  switch (extension) {
-    case 'm4a':
-      return {token: {type: 'audio', id}, isPrimary: true, nameKey: null};
-    case 'audio.json':
-      return {token: {type: 'audio', id}, isPrimary: false, nameKey: 'label'};
-    case 'tab.json':
-      return {token: {type: 'tab', id}, isPrimary: true, nameKey: 'name'};
-    default:
-      return null;
-  }
-}
 
 /** The operations on media files that do not depend on their kind of content. */
 export class MediaFiles {

@@ -2,8 +2,9 @@ import {
   assertNoteSize,
   parseNoteContent,
   toStorableText,
-} from '../formats/note_content';
-import {createNumberedName, getCollisionKey} from '../formats/note_names';
+} from '../formats/notes/note_content';
+import {createNumberedName} from '../formats/notes/note_names';
+import {getCollisionKey} from '../utils/file_names';
 import {getByteLength, isUtf8Text} from '../utils/utf8';
 
 /** Reads, writes and names the Markdown files under the storage root. */

@@ -1,4 +1,4 @@
-import {UUID_SOURCE} from '../formats/tokens';
+import {UUID_SOURCE} from '../utils/ids';
 import {joinPath} from '../utils/paths';
 import {readAudioHeader} from './RecordingFiles';
 

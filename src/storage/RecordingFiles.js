@@ -1,9 +1,9 @@
-import {readM4aHeader} from '../formats/m4a';
+import {getAudioMetadataPath, getAudioPath} from '../formats/media_paths';
+import {readM4aHeader} from '../formats/recordings/m4a';
 import {
   parseRecordingJson,
   serializeRecordingJson,
-} from '../formats/recording_json';
-import {getAudioMetadataPath, getAudioPath} from '../formats/tokens';
+} from '../formats/recordings/recording_json';
 
 /** Resolves to the M4A header of the file at `absolutePath`. */
 export async function readAudioHeader(fileSystem, absolutePath) {

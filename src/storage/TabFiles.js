@@ -1,5 +1,5 @@
-import {parseTabJson, serializeTabJson} from '../formats/tab_json';
-import {getTabPath} from '../formats/tokens';
+import {getTabPath} from '../formats/media_paths';
+import {parseTabJson, serializeTabJson} from '../formats/tabs/tab_json';
 import {AppError, getUserMessage} from '../utils/errors';
 import {createId} from '../utils/ids';
 import {isUtf8Text} from '../utils/utf8';

@@ -1,5 +1,5 @@
-import {isNoteFileName} from '../formats/note_names';
-import {MEDIA_DIRECTORY} from '../formats/tokens';
+import {MEDIA_DIRECTORY} from '../formats/media_paths';
+import {isNoteFileName} from '../formats/notes/note_names';
 import {joinPath} from '../utils/paths';
 import {isTemporaryFileName} from './temporary_files';
 

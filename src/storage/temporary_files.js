@@ -1,4 +1,4 @@
-import {UUID_SOURCE} from '../formats/tokens';
+import {UUID_SOURCE} from '../utils/ids';
 
 const TEMPORARY_FILE_PATTERN = new RegExp(`^\\.${UUID_SOURCE}\\.tmp$`);
 

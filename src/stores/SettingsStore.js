@@ -1,5 +1,5 @@
 import {makeObservable, observableRef, runInAction} from 'mobx';
-import {isValidTuning, STANDARD_TUNING} from '../formats/tunings';
+import {isValidTuning, STANDARD_TUNING} from '../formats/tabs/tunings';
 
 const STORAGE_KEY = 'settings';
 

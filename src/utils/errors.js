@@ -13,3 +13,14 @@ export class AppError extends Error {
 export function getUserMessage(error, fallbackMessage) {
   return error?.userMessage ?? fallbackMessage;
 }
+
+/** Awaits `promise`, and gives an unexpected failure `userMessage`. */
+export async function withUserMessage(promise, userMessage) {
+  try {
+    return await promise;
+  } catch (error) {
+    throw error instanceof AppError
+      ? error
+      : new AppError(error.message, userMessage);
+  }
+}

@@ -29,3 +29,8 @@ export function toPortableFileName(fileName) {
   const [, stem, extension] = /^(.*?)((?:\.tab)?\.\w+)?$/s.exec(fileName);
   return toPortableStem(stem) + (extension ?? '');
 }
+
+/** Two names collide when their keys are equal. */
+export function getCollisionKey(name) {
+  return name.normalize('NFC').toLowerCase();
+}

@@ -1,7 +1,7 @@
 // The sample root is frozen: every later version of the app must still open it.
 import fs from 'fs';
 import path from 'path';
-import {formatAsciiTab} from '../../src/formats/tab_ascii';
+import {formatAsciiTab} from '../../src/formats/tabs/tab_ascii';
 import {createTestApp} from '../support/create_test_app';
 import {findNote, RECORDING, recordPaths, TAB} from '../support/note_helpers';
 

@@ -3,7 +3,6 @@ import {Buffer} from 'buffer';
 import {when} from 'mobx';
 import {PDFDocument} from 'pdf-lib';
 import {replaceBlockLines} from '../../src/formats/editing/block_edits';
-import {parseNoteText} from '../../src/formats/front_matter';
 import {parseInputHtml} from '../../src/formats/html/html_reader';
 import {formatInputHtml} from '../../src/formats/html/html_writer';
 import {splitBlocks} from '../../src/formats/markdown/blocks';
@@ -11,8 +10,9 @@ import {
   parseNoteLines,
   serializeNoteLines,
 } from '../../src/formats/markdown/note_lines';
+import {parseNoteText} from '../../src/formats/notes/front_matter';
 import {ProgressTask} from '../../src/stores/models/ProgressTask';
-import {TabEditor} from '../../src/stores/models/TabEditor';
+import {TabEditor} from '../../src/stores/tabs/TabEditor';
 import {formatNativeHtml, parseNativeHtml} from '../fakes/enriched/native_html';
 import {BUNDLE_PATH} from '../fakes/share_libraries';
 import {createTestApp} from '../support/create_test_app';

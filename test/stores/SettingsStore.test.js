@@ -1,4 +1,4 @@
-import {STANDARD_TUNING} from '../../src/formats/tunings';
+import {STANDARD_TUNING} from '../../src/formats/tabs/tunings';
 import {createTestApp} from '../support/create_test_app';
 
 it('restores a changed setting after a restart', async () => {

@@ -1,9 +1,6 @@
-import {
-  formatTokenMarker,
-  getAudioPath,
-  getTabPath,
-} from '../../src/formats/tokens';
-import {STANDARD_TUNING} from '../../src/formats/tunings';
+import {getAudioPath, getTabPath} from '../../src/formats/media_paths';
+import {STANDARD_TUNING} from '../../src/formats/tabs/tunings';
+import {formatTokenMarker} from '../../src/formats/tokens';
 import {createTestApp} from './create_test_app';
 
 export const NOTE_ID = '0b0e7a52-3c1d-4f6e-9a55-1f2d3c4b5a69';

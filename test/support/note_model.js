@@ -1,4 +1,4 @@
-import {getMediaPath} from '../../src/formats/tokens';
+import {getMediaPath} from '../../src/formats/media_paths';
 import {joinPath} from '../../src/utils/paths';
 import {failWrites} from '../fakes/fs';
 import {createTestApp} from './create_test_app';

@@ -1,4 +1,4 @@
-import {TabEditor} from '../../src/stores/models/TabEditor';
+import {TabEditor} from '../../src/stores/tabs/TabEditor';
 import {createTestApp} from './create_test_app';
 import {buildTabText, TAB_ID, TAB_PATH} from './tab_fixtures';
 

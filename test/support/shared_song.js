@@ -1,9 +1,9 @@
 // A song with a recording and a tab, and the steps that share and import it.
 import {Buffer} from 'buffer';
-import {serializeRecordingJson} from '../../src/formats/recording_json';
-import {createEmptyBar, createEmptyTab} from '../../src/formats/tab';
-import {serializeTabJson} from '../../src/formats/tab_json';
-import {STANDARD_TUNING} from '../../src/formats/tunings';
+import {serializeRecordingJson} from '../../src/formats/recordings/recording_json';
+import {createEmptyBar, createEmptyTab} from '../../src/formats/tabs/tab';
+import {serializeTabJson} from '../../src/formats/tabs/tab_json';
+import {STANDARD_TUNING} from '../../src/formats/tabs/tunings';
 import {ProgressTask} from '../../src/stores/models/ProgressTask';
 import {buildM4a} from '../fakes/audio/m4a_file';
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {MAX_FRET, TECHNIQUES} from '../../src/formats/tab';
+import {MAX_FRET, TECHNIQUES} from '../../src/formats/tabs/tab';
 
 export const PROPERTY_OPTIONS = {seed: 20270110, numRuns: 100};
 

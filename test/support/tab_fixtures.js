@@ -1,7 +1,7 @@
-import {createEmptyTab} from '../../src/formats/tab';
-import {serializeTabJson} from '../../src/formats/tab_json';
-import {getTabPath} from '../../src/formats/tokens';
-import {STANDARD_TUNING} from '../../src/formats/tunings';
+import {getTabPath} from '../../src/formats/media_paths';
+import {createEmptyTab} from '../../src/formats/tabs/tab';
+import {serializeTabJson} from '../../src/formats/tabs/tab_json';
+import {STANDARD_TUNING} from '../../src/formats/tabs/tunings';
 
 export const TAB_ID = '7c9e6679-7425-40de-944b-e07fc1f90ae7';
 export const TAB_PATH = getTabPath(TAB_ID);

@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react';
 import {useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {MAX_TITLE_LENGTH} from '../../formats/note_names';
+import {MAX_TITLE_LENGTH} from '../../formats/notes/note_names';
 import {TEXT_MARGIN} from '../../theme/metrics';
 import {formatEditedAt} from '../../utils/dates';
 import {AppText} from '../controls/app_text';

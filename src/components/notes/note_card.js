@@ -5,7 +5,7 @@ import Guitar from 'lucide-react-native/icons/guitar';
 import {observer} from 'mobx-react';
 import {memo, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {summarizeBody} from '../../formats/note_summary';
+import {summarizeBody} from '../../formats/notes/note_summary';
 import {formatRowDate} from '../../utils/dates';
 import {formatCount} from '../../utils/plural';
 import {AppText} from '../controls/app_text';

@@ -1,4 +1,4 @@
-import {MAX_TITLE_LENGTH} from '../../formats/note_names';
+import {MAX_TITLE_LENGTH} from '../../formats/notes/note_names';
 import {formatCount} from '../../utils/plural';
 import {useDirectoryActions} from '../directories/use_directory_actions';
 import {useServices} from '../services_context';

@@ -2,7 +2,10 @@ import {observer} from 'mobx-react';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ScrollView} from 'react-native-actions-sheet';
-import {moveMarker, setMarkerAtPlayhead} from '../../audio/loop_region';
+import {
+  moveMarker,
+  setMarkerAtPlayhead,
+} from '../../audio/playback/loop_region';
 import {TEXT_MARGIN} from '../../theme/metrics';
 import {formatLength} from '../../utils/duration';
 import {Button} from '../controls/button';

@@ -1,6 +1,6 @@
 import {memo, useMemo} from 'react';
 import {Path} from 'react-native-svg';
-import {normalizePeaks, resamplePeaks} from '../../formats/peaks';
+import {normalizePeaks, resamplePeaks} from '../../formats/recordings/peaks';
 import {useColors} from '../../theme/theme_context';
 
 // Lifts quiet passages, which a linear scale would draw as silence.

@@ -2,7 +2,7 @@ import Square from 'lucide-react-native/icons/square';
 import {observer} from 'mobx-react';
 import {useEffect} from 'react';
 import {View} from 'react-native';
-import {MAX_RECORDING_MS} from '../../stores/RecorderStore';
+import {MAX_RECORDING_MS} from '../../stores/recordings/RecorderStore';
 import {TEXT_MARGIN} from '../../theme/metrics';
 import {createStyleHook} from '../../theme/theme_context';
 import {formatDuration} from '../../utils/duration';

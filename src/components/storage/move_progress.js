@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {LOCATION_NAMES} from '../../stores/location_messages';
+import {LOCATION_NAMES} from '../../stores/location/location_messages';
 import {AppText} from '../controls/app_text';
 import {Button} from '../controls/button';
 import {ProgressBar} from '../controls/progress_bar';

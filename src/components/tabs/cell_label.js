@@ -1,4 +1,4 @@
-import {getCellTechnique, MUTED_FRET} from '../../formats/tab';
+import {getCellTechnique, MUTED_FRET} from '../../formats/tabs/tab';
 
 function describeFret(fret) {
   if (fret === null) {

@@ -6,7 +6,7 @@ import {
   MAX_STRING_COUNT,
   MIN_STRING_COUNT,
   transposePitch,
-} from '../../formats/tunings';
+} from '../../formats/tabs/tunings';
 import {CARD_RADIUS} from '../../theme/metrics';
 import {createStyleHook} from '../../theme/theme_context';
 import {AppText} from '../controls/app_text';

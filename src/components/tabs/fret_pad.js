@@ -8,7 +8,7 @@ import {computed} from 'mobx';
 import {observer} from 'mobx-react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {MUTED_FRET, TECHNIQUES} from '../../formats/tab';
+import {MUTED_FRET, TECHNIQUES} from '../../formats/tabs/tab';
 import {TOUCH_TARGET} from '../../theme/metrics';
 import {createStyleHook} from '../../theme/theme_context';
 import {getCellLabel} from './cell_label';

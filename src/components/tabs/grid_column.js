@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {View} from 'react-native';
-import {getCellTechnique, isFretted, TECHNIQUES} from '../../formats/tab';
+import {getCellTechnique, isFretted, TECHNIQUES} from '../../formats/tabs/tab';
 import {createStyleHook} from '../../theme/theme_context';
 import {TEXT_STYLES} from '../../theme/typography';
 import {Touchable} from '../controls/touchable';

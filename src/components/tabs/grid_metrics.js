@@ -1,4 +1,4 @@
-import {COLUMNS_PER_BAR} from '../../formats/tab';
+import {COLUMNS_PER_BAR} from '../../formats/tabs/tab';
 
 const LABEL_WIDTH = 34;
 const RIGHT_MARGIN = 14;

@@ -6,7 +6,7 @@ import {
   getCellTechnique,
   trimEmptyBars,
   wrapColumns,
-} from '../../formats/tab';
+} from '../../formats/tabs/tab';
 import {AppText} from '../controls/app_text';
 import {FretText} from './fret_text';
 import {BarLine, TabStaff} from './tab_staff';

@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {View} from 'react-native';
-import {getStringLabels} from '../../formats/tunings';
+import {getStringLabels} from '../../formats/tabs/tunings';
 import {createStyleHook} from '../../theme/theme_context';
 import {AppText} from '../controls/app_text';
 

@@ -3,7 +3,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Square from 'lucide-react-native/icons/square';
 import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
-import {findBarRange, MAX_NAME_LENGTH} from '../../formats/tab';
+import {findBarRange, MAX_NAME_LENGTH} from '../../formats/tabs/tab';
 import {CARD_MARGIN, TEXT_MARGIN, TOUCH_TARGET} from '../../theme/metrics';
 import {MAX_COMPACT_FONT_SCALE} from '../../theme/typography';
 import {AppTextInput} from '../controls/app_text_input';

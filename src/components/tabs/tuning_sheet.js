@@ -5,7 +5,7 @@ import {
   findTuningPreset,
   formatTuning,
   TUNING_PRESETS,
-} from '../../formats/tunings';
+} from '../../formats/tabs/tunings';
 import {Button} from '../controls/button';
 import {ListRow} from '../layout/list_row';
 import {SheetHeader} from '../sheets/sheet_header';

@@ -1,5 +1,5 @@
 // A run is a piece of a line in one style: {text, isBold, isItalic, url}.
-import {UUID_SOURCE} from '../tokens';
+import {UUID_SOURCE} from '../../utils/ids';
 
 // Whitespace and token markers, on which bold and italic are invisible.
 const GAP_PATTERN = new RegExp(`((?:\\s|\\{\\{\\w+:${UUID_SOURCE}\\}\\})+)`);

@@ -1,4 +1,4 @@
-import {formatAsciiTab} from '../tab_ascii';
+import {formatAsciiTab} from '../tabs/tab_ascii';
 import {CONTENT_WIDTH, STYLES} from './page_style';
 import {createSpacer} from './pagination';
 

@@ -5,8 +5,9 @@ import {
   removeExtension,
   toPortableStem,
 } from '../../utils/file_names';
+import {UUID_SOURCE} from '../../utils/ids';
 import {getBaseName} from '../../utils/paths';
-import {MEDIA_DIRECTORY, UUID_SOURCE} from '../tokens';
+import {MEDIA_DIRECTORY} from '../media_paths';
 
 const MANIFEST_FILE_NAME = 'riffleaf.json';
 const MANIFEST_VERSION = 1;

@@ -16,7 +16,7 @@ import {useImportActions} from '../../components/share/use_import_actions';
 import {useShowSheet} from '../../components/sheets/sheet_host';
 import {StorageLocationCard} from '../../components/storage/storage_location_card';
 import {TuningSheet} from '../../components/tabs/tuning_sheet';
-import {getTuningName} from '../../formats/tunings';
+import {getTuningName} from '../../formats/tabs/tunings';
 
 const THEME_OPTIONS = [
   {value: 'system', label: 'System'},

@@ -16,8 +16,8 @@ import {HistoryButtons} from '../../components/tabs/history_buttons';
 import {TabGrid} from '../../components/tabs/tab_grid';
 import {TabSettings} from '../../components/tabs/tab_settings';
 import {TabTitleRow} from '../../components/tabs/tab_title_row';
-import {TabEditor} from '../../stores/models/TabEditor';
-import {TabPlayer} from '../../stores/models/TabPlayer';
+import {TabEditor} from '../../stores/tabs/TabEditor';
+import {TabPlayer} from '../../stores/tabs/TabPlayer';
 
 const COMPACT_CONTENT_HEIGHT = 600;
 

@@ -1,4 +1,7 @@
-import {assertNoteSize, parseNoteContent} from '../../formats/note_content';
+import {
+  assertNoteSize,
+  parseNoteContent,
+} from '../../formats/notes/note_content';
 import {
   getEntryKind,
   getTextChecksum,

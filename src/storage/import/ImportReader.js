@@ -1,6 +1,6 @@
-import {parseNoteText} from '../../formats/front_matter';
 import {toPlainText} from '../../formats/markdown/plain_text';
-import {createSlug} from '../../formats/note_names';
+import {parseNoteText} from '../../formats/notes/front_matter';
+import {createSlug} from '../../formats/notes/note_names';
 import {AppError} from '../../utils/errors';
 import {removeExtension} from '../../utils/file_names';
 

@@ -1,19 +1,19 @@
 import {
-  MAX_LABEL_LENGTH,
-  parseRecordingJson,
-  serializeRecordingJson,
-} from '../../formats/recording_json';
-import {replaceTabIds} from '../../formats/tab_json';
-import {
   getAudioMetadataPath,
   getAudioPath,
   getMediaPath,
   getTabPath,
   MEDIA_DIRECTORY,
-} from '../../formats/tokens';
+  parseMediaFileName,
+} from '../../formats/media_paths';
+import {
+  MAX_LABEL_LENGTH,
+  parseRecordingJson,
+  serializeRecordingJson,
+} from '../../formats/recordings/recording_json';
+import {replaceTabIds} from '../../formats/tabs/tab_json';
 import {createId} from '../../utils/ids';
 import {joinPath} from '../../utils/paths';
-import {parseMediaFileName} from '../MediaFiles';
 
 function replaceRecordingIds(text, {id, noteId}) {
   const fileName = getAudioPath(id);

@@ -1,5 +1,5 @@
-import {assertNoteSize} from '../../formats/note_content';
-import {parseTabJson} from '../../formats/tab_json';
+import {assertNoteSize} from '../../formats/notes/note_content';
+import {parseTabJson} from '../../formats/tabs/tab_json';
 import {getReadableStem} from '../../formats/zip/note_archive';
 import {AppError} from '../../utils/errors';
 import {isUtf8Text} from '../../utils/utf8';

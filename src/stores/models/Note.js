@@ -1,6 +1,6 @@
 import {createAtom} from 'mobx';
-import {MAX_NOTE_BYTES} from '../../formats/note_content';
-import {getFileStem} from '../../formats/note_names';
+import {MAX_NOTE_BYTES} from '../../formats/notes/note_content';
+import {getFileStem} from '../../formats/notes/note_names';
 import {getBaseName, getParentPath} from '../../utils/paths';
 
 const EMPTY_LIST = [];

@@ -1,12 +1,15 @@
 import {action, makeObservable, observableRef} from 'mobx';
-import {joinNoteText} from '../../formats/front_matter';
-import {retitleHeader} from '../../formats/note_content';
-import {getTitleFieldText, normalizeTitle} from '../../formats/note_names';
+import {joinNoteText} from '../../formats/notes/front_matter';
+import {retitleHeader} from '../../formats/notes/note_content';
+import {
+  getTitleFieldText,
+  normalizeTitle,
+} from '../../formats/notes/note_names';
 import {
   findDistinctTokens,
   insertTokenMarker,
   replaceTabMarkers,
-} from '../../formats/token_markers';
+} from '../../formats/tokens';
 import {Autosaver} from '../../storage/Autosaver';
 import {AppError} from '../../utils/errors';
 

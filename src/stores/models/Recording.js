@@ -1,5 +1,5 @@
 import {action, computed, makeObservable, observableRef} from 'mobx';
-import {resolveRegion} from '../../audio/loop_region';
+import {resolveRegion} from '../../audio/playback/loop_region';
 
 const DEFAULT_LABEL = 'Recording';
 

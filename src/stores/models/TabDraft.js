@@ -1,5 +1,5 @@
 import {action, makeObservable, observableRef, observableShallow} from 'mobx';
-import {createEmptyBar} from '../../formats/tab';
+import {createEmptyBar} from '../../formats/tabs/tab';
 import {WrappedColumns} from './WrappedColumns';
 
 /**

@@ -1,5 +1,5 @@
 import {createAtom} from 'mobx';
-import {COLUMNS_PER_BAR, wrapColumns} from '../../formats/tab';
+import {COLUMNS_PER_BAR, wrapColumns} from '../../formats/tabs/tab';
 
 // The unedited rows after an edit that are wrapped again along with it.
 const LOOK_AHEAD_ROW_COUNT = 2;

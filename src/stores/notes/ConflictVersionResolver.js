@@ -1,5 +1,5 @@
-import {parseNoteContent} from '../../formats/note_content';
-import {createConflictTitle} from '../../formats/note_names';
+import {parseNoteContent} from '../../formats/notes/note_content';
+import {createConflictTitle} from '../../formats/notes/note_names';
 
 /** Turns iCloud's conflict versions of notes into conflict copies. */
 export class ConflictVersionResolver {

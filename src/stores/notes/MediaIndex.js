@@ -1,6 +1,6 @@
 import {action, makeObservable, observable, runInAction} from 'mobx';
+import {parseMediaFileName} from '../../formats/media_paths';
 import {formatTokenMarker} from '../../formats/tokens';
-import {parseMediaFileName} from '../../storage/MediaFiles';
 import {BATCH_SIZE, yieldToEventLoop} from '../../utils/batches';
 
 /** The media files that exist, and their names. Both are keyed by token marker. */

@@ -1,10 +1,10 @@
-import {joinNoteText, parseNoteText} from '../../formats/front_matter';
-import {formatNewNote} from '../../formats/note_content';
+import {joinNoteText, parseNoteText} from '../../formats/notes/front_matter';
+import {formatNewNote} from '../../formats/notes/note_content';
 import {
   findDistinctTokens,
   getTokenIds,
   replaceTabMarkers,
-} from '../../formats/token_markers';
+} from '../../formats/tokens';
 import {joinPath} from '../../utils/paths';
 
 /** Writes new notes and copies. Call it inside NoteFiles.runExclusive. */

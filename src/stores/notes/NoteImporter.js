@@ -1,9 +1,12 @@
-import {assertNoteSize, parseNoteContent} from '../../formats/note_content';
+import {
+  assertNoteSize,
+  parseNoteContent,
+} from '../../formats/notes/note_content';
 import {
   getFileStem,
   normalizeTitle,
   sanitizeFileName,
-} from '../../formats/note_names';
+} from '../../formats/notes/note_names';
 import {AppError} from '../../utils/errors';
 import {joinPath} from '../../utils/paths';
 

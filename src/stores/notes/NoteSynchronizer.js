@@ -1,6 +1,6 @@
-import {joinNoteText} from '../../formats/front_matter';
-import {NoteSizeError} from '../../formats/note_content';
-import {createConflictTitle} from '../../formats/note_names';
+import {joinNoteText} from '../../formats/notes/front_matter';
+import {NoteSizeError} from '../../formats/notes/note_content';
+import {createConflictTitle} from '../../formats/notes/note_names';
 import {joinPath} from '../../utils/paths';
 
 /**

@@ -1,8 +1,7 @@
 import {action, makeObservable, observable} from 'mobx';
-import {joinNoteText} from '../../formats/front_matter';
-import {appendToTitle} from '../../formats/note_names';
-import {withUserMessage} from '../../utils/app_errors';
-import {getUserMessage} from '../../utils/errors';
+import {joinNoteText} from '../../formats/notes/front_matter';
+import {appendToTitle} from '../../formats/notes/note_names';
+import {getUserMessage, withUserMessage} from '../../utils/errors';
 import {NoteDocument} from '../models/NoteDocument';
 
 const SAVE_BANNER_KEY = 'note-save';

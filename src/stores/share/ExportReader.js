@@ -1,7 +1,7 @@
+import {getAudioMetadataPath, getMediaPath} from '../../formats/media_paths';
 import {removeTitleHeading} from '../../formats/shared_text';
-import {getTabDisplayName} from '../../formats/tab';
-import {findDistinctTokens} from '../../formats/token_markers';
-import {getAudioMetadataPath, getMediaPath} from '../../formats/tokens';
+import {getTabDisplayName} from '../../formats/tabs/tab';
+import {findDistinctTokens} from '../../formats/tokens';
 
 // By file status, for a file that could not be read after a download attempt.
 const PROBLEMS = {

@@ -1,4 +1,9 @@
 import {parseDisplayLines} from '../../formats/markdown/display_lines';
+import {
+  getAudioMetadataPath,
+  getAudioPath,
+  getTabPath,
+} from '../../formats/media_paths';
 import {FONT_FILE_NAMES} from '../../formats/pdf/page_style';
 import {createSongPdf} from '../../formats/pdf/song_pdf';
 import {
@@ -6,21 +11,15 @@ import {
   findMediaItem,
   formatSharedText,
 } from '../../formats/shared_text';
-import {formatAsciiTab} from '../../formats/tab_ascii';
-import {serializeTabJson} from '../../formats/tab_json';
-import {
-  getAudioMetadataPath,
-  getAudioPath,
-  getTabPath,
-} from '../../formats/tokens';
+import {formatAsciiTab} from '../../formats/tabs/tab_ascii';
+import {serializeTabJson} from '../../formats/tabs/tab_json';
 import {
   formatManifest,
   getRecordingEntryName,
   MANIFEST_ENTRY_NAME,
 } from '../../formats/zip/note_archive';
-import {withUserMessage} from '../../utils/app_errors';
 import {yieldToEventLoop} from '../../utils/batches';
-import {AppError} from '../../utils/errors';
+import {AppError, withUserMessage} from '../../utils/errors';
 import {toPortableFileName} from '../../utils/file_names';
 
 function encodeText(text) {

@@ -1,12 +1,11 @@
-import {joinNoteText, parseNoteText} from '../../formats/front_matter';
-import {insertTokenMarker} from '../../formats/token_markers';
+import {MEDIA_DIRECTORY, parseMediaFileName} from '../../formats/media_paths';
+import {joinNoteText, parseNoteText} from '../../formats/notes/front_matter';
 import {
   formatTokenMarker,
-  MEDIA_DIRECTORY,
+  insertTokenMarker,
   TOKEN_MARKER_PATTERN,
 } from '../../formats/tokens';
 import {MediaTransaction} from '../../storage/import/MediaTransaction';
-import {parseMediaFileName} from '../../storage/MediaFiles';
 import {AppError} from '../../utils/errors';
 import {joinPath} from '../../utils/paths';
 

@@ -1,7 +1,10 @@
 // Runs in Chromium, whose AAC decoder is FFmpeg, as audio-api's is.
-import {BufferLoopPlayer} from '../../../src/audio/BufferLoopPlayer';
-import {CROSSFADE_MS, toFrameCount} from '../../../src/audio/loop_buffer';
-import {readM4aHeader} from '../../../src/formats/m4a';
+import {BufferLoopPlayer} from '../../../src/audio/playback/BufferLoopPlayer';
+import {
+  CROSSFADE_MS,
+  toFrameCount,
+} from '../../../src/audio/playback/loop_buffer';
+import {readM4aHeader} from '../../../src/formats/recordings/m4a';
 
 const SAMPLE_RATE = 48000;
 const LISTENER = {onProgress() {}, onEnd() {}};

@@ -1,4 +1,4 @@
-import {readM4aHeader} from '../../../src/formats/m4a';
+import {readM4aHeader} from '../../../src/formats/recordings/m4a';
 
 const ENCODER_PADDING_FRAME_COUNT = 1024;
 

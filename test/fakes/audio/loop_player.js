@@ -1,4 +1,4 @@
-import {wrapPosition} from '../../../src/audio/loop_region';
+import {wrapPosition} from '../../../src/audio/playback/loop_region';
 
 /** A LoopPlayer whose clock moves only when a test calls `advance`. */
 export class FakeLoopPlayer {

@@ -1,4 +1,4 @@
-import {getMediaPath} from '../../../src/formats/tokens';
+import {getMediaPath} from '../../../src/formats/media_paths';
 import {createTestApp} from '../../support/create_test_app';
 import {
   deleteNoteAndMedia,

@@ -1,4 +1,4 @@
-import {MAX_NOTE_BYTES} from '../../../src/formats/note_content';
+import {MAX_NOTE_BYTES} from '../../../src/formats/notes/note_content';
 import {failWrites} from '../../fakes/fs';
 import {createTestApp} from '../../support/create_test_app';
 import {holdOperation} from '../../support/icloud_app';

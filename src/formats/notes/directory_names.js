@@ -1,0 +1,39 @@
+import {AppError} from '../../utils/errors';
+import {getCollisionKey} from '../../utils/file_names';
+import {getByteLength} from '../../utils/utf8';
+import {MEDIA_DIRECTORY} from '../media_paths';
+
+const MAX_NAME_BYTES = 200;
+
+/** Returns the sentence that says why `name` is refused, or null. */
+export function getDirectoryNameProblem(name) {
+  if (name === '') {
+    return 'Give the folder a name.';
+  }
+  if (/[/\\:\p{Cc}]/u.test(name)) {
+    return 'A folder name can’t contain /, \\ or :.';
+  }
+  if (name.startsWith('.')) {
+    return 'A folder name can’t start with a dot.';
+  }
+  if (getCollisionKey(name) === MEDIA_DIRECTORY) {
+    return 'The name “media” is reserved for recordings and tabs.';
+  }
+  if (getByteLength(name) > MAX_NAME_BYTES) {
+    return 'That name is too long for a folder.';
+  }
+  return null;
+}
+
+/** Returns `text` without surrounding spaces, or throws an AppError. */
+export function parseDirectoryName(text) {
+  const name = text.trim();
+  const problem = getDirectoryNameProblem(name);
+  if (problem) {
+    throw new AppError(
+      `invalid directory name ${JSON.stringify(text)}`,
+      problem,
+    );
+  }
+  return name;
+}

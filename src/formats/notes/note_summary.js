@@ -1,0 +1,43 @@
+import {parseDisplayLines} from '../markdown/display_lines';
+
+const MAX_LINE_COUNT = 40;
+const MAX_LINE_LENGTH = 400;
+const MAX_LIST_ITEM_COUNT = 6;
+const HEADING_TYPES = ['heading1', 'heading2'];
+const LIST_TYPES = ['checkbox', 'bullet', 'numbered'];
+
+/** Parses lazily, since most summaries need only the first line or two. */
+function* readTextLines(body) {
+  for (const source of body.split(/\r\n?|\n/, MAX_LINE_COUNT)) {
+    const lines = parseDisplayLines(source.slice(0, MAX_LINE_LENGTH));
+    for (const {type, runs = []} of lines) {
+      const text = runs.map(run => run.text).join('');
+      if (text.trim() !== '') {
+        yield {type, text: text.trim().replace(/\s+/g, ' ')};
+      }
+    }
+  }
+}
+
+/**
+ * Returns the first line of `body` without markup, or the first items of a
+ * leading list. A heading such as "Verse" counts only when nothing follows it.
+ */
+export function summarizeBody(body) {
+  let heading = '';
+  const listItems = [];
+  for (const {type, text} of readTextLines(body)) {
+    if (LIST_TYPES.includes(type)) {
+      if (listItems.push(text) === MAX_LIST_ITEM_COUNT) {
+        break;
+      }
+    } else if (listItems.length > 0) {
+      break;
+    } else if (HEADING_TYPES.includes(type)) {
+      heading ||= text;
+    } else {
+      return text;
+    }
+  }
+  return listItems.join(', ') || heading;
+}
