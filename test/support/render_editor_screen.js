@@ -9,6 +9,9 @@ import {FakeMenuView} from '../fakes/menu_view';
 import {createTestApp} from './create_test_app';
 import {addEditorControls, NOTE_PATH, settleEditor} from './editor_actions';
 
+// React captures a stack for every element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 15;
+
 /**
  * Renders the editor alone, on a file that holds `content`. It costs a fraction
  * of renderEditor, which a test needs only to reach another screen.
