@@ -58,6 +58,15 @@ export class FileSystem {
     );
   }
 
+  /** Resolves to {size, readBytes(position, length)}, for a parser that seeks. */
+  async createReader(path) {
+    const {size} = await this.getStat(path);
+    return {
+      size,
+      readBytes: (position, length) => this.readBytes(path, position, length),
+    };
+  }
+
   /** Creates or replaces the file atomically. */
   async writeText(path, text) {
     if (this.platform === 'ios') {

@@ -1,5 +1,6 @@
 import {fromByteArray} from 'base64-js';
 import {AppError} from '../utils/errors';
+import {encodeUtf8} from '../utils/utf8';
 
 /**
  * The native module in ios/Riffleaf/ICloudContainer.m, which Android lacks.
@@ -46,8 +47,7 @@ export class ICloudContainer {
   writeText(path, text) {
     // React Native passes strings through stringWithUTF8String, which ends at a
     // NUL and can drop a BOM.
-    const bytes = new TextEncoder().encode(text);
-    return this.nativeModule.writeFile(path, fromByteArray(bytes));
+    return this.nativeModule.writeFile(path, fromByteArray(encodeUtf8(text)));
   }
 
   makeDirectory(path) {

@@ -4,7 +4,7 @@ import {formatLength} from '../utils/duration';
 import {createLine} from './markdown/line';
 import {formatLine} from './markdown/line_formatter';
 import {formatAsciiTab} from './tabs/tab_ascii';
-import {formatTokenMarker, TOKEN_MARKER_PATTERN} from './tokens';
+import {isSameToken, TOKEN_MARKER_PATTERN} from './tokens';
 
 /** Escapes `text` where Markdown would read it as markup. */
 function formatLiteralLine(type, text) {
@@ -20,8 +20,7 @@ function formatFence(text) {
 }
 
 export function findMediaItem(mediaItems, token) {
-  const marker = formatTokenMarker(token);
-  return mediaItems.find(item => formatTokenMarker(item.token) === marker);
+  return mediaItems.find(item => isSameToken(item.token, token));
 }
 
 /** Returns the one line that stands for a recording or an unreadable tab. */

@@ -12,6 +12,10 @@ export function formatTokenMarker({type, id}) {
   return `{{${type}:${id}}}`;
 }
 
+export function isSameToken(first, second) {
+  return first.type === second.type && first.id === second.id;
+}
+
 /** Returns the tokens of `body` in order, repeats included. */
 export function findTokens(body) {
   return Array.from(body.matchAll(TOKEN_MARKER_PATTERN), ([, type, id]) => ({
@@ -25,7 +29,10 @@ export function findDistinctTokens(body) {
   if (!body.includes('{{')) {
     return [];
   }
-  const pairs = findTokens(body).map(token => [token.type + token.id, token]);
+  const pairs = findTokens(body).map(token => [
+    formatTokenMarker(token),
+    token,
+  ]);
   return [...new Map(pairs).values()];
 }
 

@@ -1,3 +1,4 @@
+import {removeByteOrderMark} from '../formats/json_text';
 import {
   getAudioMetadataPath,
   getMediaPath,
@@ -16,8 +17,7 @@ export class MediaFiles {
   async readName(path, nameKey) {
     try {
       const text = await this.storageRoot.readText(path);
-      // trimStart also removes a byte order mark, which JSON.parse rejects.
-      const name = JSON.parse(text.trimStart())[nameKey];
+      const name = JSON.parse(removeByteOrderMark(text))[nameKey];
       return typeof name === 'string' ? name : '';
     } catch {
       return '';

@@ -1,18 +1,14 @@
 import {getAudioMetadataPath, getAudioPath} from '../formats/media_paths';
 import {readM4aHeader} from '../formats/recordings/m4a';
 import {
+  createRecordingMetadata,
   parseRecordingJson,
   serializeRecordingJson,
 } from '../formats/recordings/recording_json';
 
 /** Resolves to the M4A header of the file at `absolutePath`. */
 export async function readAudioHeader(fileSystem, absolutePath) {
-  const {size} = await fileSystem.getStat(absolutePath);
-  return readM4aHeader({
-    size,
-    readBytes: (position, length) =>
-      fileSystem.readBytes(absolutePath, position, length),
-  });
+  return readM4aHeader(await fileSystem.createReader(absolutePath));
 }
 
 /** The audio and metadata files of recordings under the storage root. */
@@ -54,31 +50,25 @@ export class RecordingFiles {
 
   /** Downloads the file if necessary. Resolves to null if there is none. */
   async readMetadata(id) {
-    const path = getAudioMetadataPath(id);
-    const status = await this.getMetadataStatus(id);
-    if (status === 'missing') {
+    if ((await this.getMetadataStatus(id)) === 'missing') {
       return null;
     }
-    if (status === 'not-downloaded') {
-      await this.storageRoot.download(path);
-    }
-    return parseRecordingJson(await this.storageRoot.readText(path));
+    return parseRecordingJson(
+      await this.storageRoot.readText(getAudioMetadataPath(id)),
+    );
   }
 
   /**
-   * Applies `changes` to the metadata on disk, or to `defaults` if there is none,
-   * and resolves to the result. A file that cannot be parsed is left as it is.
+   * Applies `changes` to the metadata on disk and resolves to the result. Without
+   * a file, it starts from the M4A `header` and `defaults`. A file that cannot be
+   * parsed is left as it is.
    */
-  updateMetadata(id, {changes, defaults}) {
+  updateMetadata(id, {changes, header, defaults}) {
     const path = getAudioMetadataPath(id);
     return this.storageRoot.runExclusive(path, async () => {
       const metadata = {
-        ...((await this.readMetadata(id)) ?? {
-          id,
-          noteId: null,
-          fileName: getAudioPath(id),
-          ...defaults,
-        }),
+        ...((await this.readMetadata(id)) ??
+          createRecordingMetadata(id, header, defaults)),
         ...changes,
       };
       await this.storageRoot.writeText(path, serializeRecordingJson(metadata));

@@ -2,7 +2,7 @@ import {getTabPath} from '../formats/media_paths';
 import {parseTabJson, serializeTabJson} from '../formats/tabs/tab_json';
 import {AppError, getUserMessage} from '../utils/errors';
 import {createId} from '../utils/ids';
-import {isUtf8Text} from '../utils/utf8';
+import {createEncodingError, isUtf8Text} from '../utils/utf8';
 
 const MAX_FILE_BYTES = 2 * 1024 * 1024;
 
@@ -114,10 +114,7 @@ export class TabFiles {
     }
     const text = await this.storageRoot.readText(path);
     if (!isUtf8Text(text, size)) {
-      throw new AppError(
-        `the file at path ${path} must be UTF-8`,
-        'This file isn’t saved as UTF-8.',
-      );
+      throw createEncodingError(path);
     }
     return text;
   }

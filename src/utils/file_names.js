@@ -1,6 +1,7 @@
 import {truncateToBytes} from './utf8';
 
-const MAX_STEM_BYTES = 200;
+/** Leaves room for a number and an extension within the usual 255 bytes. */
+export const MAX_STEM_BYTES = 200;
 // Windows forbids these characters, and its device names as a whole stem.
 const FORBIDDEN_CHARACTERS = /[\p{Cc}\p{Cs}\ufffd/\\:*?"<>|]/gu;
 const DEVICE_NAME_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)$/i;

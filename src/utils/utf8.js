@@ -1,5 +1,11 @@
+import {AppError} from './errors';
+
+export function encodeUtf8(text) {
+  return new TextEncoder().encode(text);
+}
+
 export function getByteLength(text) {
-  return new TextEncoder().encode(text).length;
+  return encodeUtf8(text).length;
 }
 
 /** Returns the longest prefix of whole characters within `maxBytes` of UTF-8. */
@@ -14,4 +20,11 @@ export function truncateToBytes(text, maxBytes) {
 /** Returns whether `text`, decoded from `byteCount` bytes, was UTF-8 text. */
 export function isUtf8Text(text, byteCount) {
   return !text.includes('\0') && getByteLength(text) === byteCount;
+}
+
+export function createEncodingError(path) {
+  return new AppError(
+    `the file at path ${path} must be UTF-8 text`,
+    'This file isn’t saved as UTF-8.',
+  );
 }

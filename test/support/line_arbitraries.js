@@ -26,7 +26,7 @@ function createTextArbitrary(pieces, maxLength) {
 export const typedText = createTextArbitrary(PIECES, 8);
 
 /** One line of a file from anywhere. */
-export const sourceLine = createTextArbitrary(
+const sourceLine = createTextArbitrary(
   [...PIECES, '\u00a0', '\u200b', '\u2028', '\x0c', '\ufeff', MARKER],
   8,
 );

@@ -1,12 +1,10 @@
 import {AppError} from '../../utils/errors';
-import {getCollisionKey} from '../../utils/file_names';
+import {getCollisionKey, MAX_STEM_BYTES} from '../../utils/file_names';
 import {getByteLength} from '../../utils/utf8';
 import {MEDIA_DIRECTORY} from '../media_paths';
 
-const MAX_NAME_BYTES = 200;
-
 /** Returns the sentence that says why `name` is refused, or null. */
-export function getDirectoryNameProblem(name) {
+function getDirectoryNameProblem(name) {
   if (name === '') {
     return 'Give the folder a name.';
   }
@@ -19,7 +17,7 @@ export function getDirectoryNameProblem(name) {
   if (getCollisionKey(name) === MEDIA_DIRECTORY) {
     return 'The name “media” is reserved for recordings and tabs.';
   }
-  if (getByteLength(name) > MAX_NAME_BYTES) {
+  if (getByteLength(name) > MAX_STEM_BYTES) {
     return 'That name is too long for a folder.';
   }
   return null;

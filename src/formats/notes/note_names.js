@@ -1,10 +1,9 @@
 import dayjs from 'dayjs';
-import {getCollisionKey} from '../../utils/file_names';
+import {getCollisionKey, MAX_STEM_BYTES} from '../../utils/file_names';
 import {truncateToBytes} from '../../utils/utf8';
 
 export const MAX_TITLE_LENGTH = 120;
 
-const MAX_SLUG_BYTES = 200;
 const EXTENSION_PATTERN = /\.md$/i;
 const UNTITLED_PATTERN = /^Untitled [A-Z][a-z]{2} \d{1,2}, \d{4}(?: \d+)?$/;
 
@@ -24,7 +23,7 @@ export function createSlug(title) {
   const words = getCollisionKey(title)
     .replace(/['’]/g, '')
     .match(WORD_PATTERN) ?? ['note'];
-  return truncateToBytes(words.join('-'), MAX_SLUG_BYTES).replace(/-$/, '');
+  return truncateToBytes(words.join('-'), MAX_STEM_BYTES).replace(/-$/, '');
 }
 
 /** Appends `suffix`, and shortens `title` to keep the result within the limit. */
@@ -57,7 +56,7 @@ export function createNumberedName(title, number) {
     return {title, fileName: `${slug}.md`};
   }
   const suffix = `-${number}`;
-  const stem = truncateToBytes(slug, MAX_SLUG_BYTES - suffix.length);
+  const stem = truncateToBytes(slug, MAX_STEM_BYTES - suffix.length);
   return {
     title: appendToTitle(title, ` ${number}`),
     fileName: `${stem}${suffix}.md`,
@@ -66,7 +65,7 @@ export function createNumberedName(title, number) {
 
 /** The same for a file without a title, whose own name is its title. */
 export function createNumberedStemName(stem, number) {
-  const title = `${truncateToBytes(stem, MAX_SLUG_BYTES)} ${number}`;
+  const title = `${truncateToBytes(stem, MAX_STEM_BYTES)} ${number}`;
   return {title, fileName: `${title}.md`};
 }
 
@@ -76,5 +75,5 @@ export function sanitizeFileName(fileName) {
     .replace(/[/\\\p{Cc}]/gu, '-')
     .replace(/^\.+/, '');
   const extension = EXTENSION_PATTERN.exec(fileName)?.[0] ?? '.md';
-  return (truncateToBytes(stem, MAX_SLUG_BYTES) || 'note') + extension;
+  return (truncateToBytes(stem, MAX_STEM_BYTES) || 'note') + extension;
 }

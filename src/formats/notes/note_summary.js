@@ -1,9 +1,9 @@
 import {parseDisplayLines} from '../markdown/display_lines';
+import {isHeading} from '../markdown/line';
 
 const MAX_LINE_COUNT = 40;
 const MAX_LINE_LENGTH = 400;
 const MAX_LIST_ITEM_COUNT = 6;
-const HEADING_TYPES = ['heading1', 'heading2'];
 const LIST_TYPES = ['checkbox', 'bullet', 'numbered'];
 
 /** Parses lazily, since most summaries need only the first line or two. */
@@ -33,7 +33,7 @@ export function summarizeBody(body) {
       }
     } else if (listItems.length > 0) {
       break;
-    } else if (HEADING_TYPES.includes(type)) {
+    } else if (isHeading(type)) {
       heading ||= text;
     } else {
       return text;

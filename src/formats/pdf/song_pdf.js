@@ -1,6 +1,7 @@
 import fontkit from '@pdf-lib/fontkit';
 import {PDFDocument, PDFHexString, rgb} from 'pdf-lib';
 import {AppError} from '../../utils/errors';
+import {encodeUtf8} from '../../utils/utf8';
 import {isWebUrl} from '../web_urls';
 import {ACCIDENTAL_UNITS_PER_EM, ACCIDENTALS} from './accidentals';
 import {COLORS, MARGIN, PAGE_HEIGHT, PAGE_WIDTH} from './page_style';
@@ -11,7 +12,7 @@ import {Typesetter} from './Typesetter';
 const FONT_FEATURES = {liga: false, kern: false};
 
 /** The fonts lack `missingCharacters`, so the PDF would lose text. */
-export class MissingCharactersError extends AppError {
+class MissingCharactersError extends AppError {
   constructor(missingCharacters) {
     const list = missingCharacters.join(' ');
     super(`fonts have no glyph for ${list}`, `The PDF can’t show ${list}.`);
@@ -22,7 +23,7 @@ export class MissingCharactersError extends AppError {
 function addLink(page, {url, width, size}, x, y) {
   const {context} = page.doc;
   // A hex string needs no escapes, whatever the URL contains.
-  const hex = Array.from(new TextEncoder().encode(url), byte =>
+  const hex = Array.from(encodeUtf8(url), byte =>
     byte.toString(16).padStart(2, '0'),
   ).join('');
   const annotation = context.obj({

@@ -1,4 +1,6 @@
 import {AppError} from '../../utils/errors';
+import {formatFieldLines, isObject, removeByteOrderMark} from '../json_text';
+import {getAudioPath} from '../media_paths';
 
 const FORMAT_VERSION = 1;
 
@@ -8,8 +10,8 @@ const isNonNegative = value => Number.isFinite(value) && value >= 0;
 
 function parseObject(text) {
   try {
-    const value = JSON.parse(text.replace(/^\uFEFF/, ''));
-    return value?.constructor === Object ? value : null;
+    const value = JSON.parse(removeByteOrderMark(text));
+    return isObject(value) ? value : null;
   } catch {
     return null;
   }
@@ -45,12 +47,30 @@ export function parseRecordingJson(text) {
 
 /** Writes one key per line, so that `peaks` takes one line. */
 export function serializeRecordingJson(metadata) {
-  const lines = Object.entries({version: FORMAT_VERSION, ...metadata})
-    .filter(([, value]) => value !== undefined)
-    .map(
-      ([key, value]) => `  ${JSON.stringify(key)}: ${JSON.stringify(value)}`,
-    );
+  const lines = formatFieldLines({version: FORMAT_VERSION, ...metadata});
   return `{\n${lines.join(',\n')}\n}\n`;
+}
+
+/** Returns the metadata of a recording that has none, from its M4A `header`. */
+export function createRecordingMetadata(id, header, fields) {
+  return {
+    id,
+    noteId: null,
+    fileName: getAudioPath(id),
+    durationMs: Math.round(header?.durationMs ?? 0),
+    sampleRate: header?.sampleRate,
+    ...fields,
+  };
+}
+
+/** Returns the file text of a copy of the metadata in `text`. */
+export function replaceRecordingIds(text, {id, noteId}) {
+  return serializeRecordingJson({
+    ...parseRecordingJson(text),
+    id,
+    noteId,
+    fileName: getAudioPath(id),
+  });
 }
 
 /** Returns `text` trimmed, or null if it is blank. */

@@ -2,6 +2,7 @@ import {AppError} from '../../utils/errors';
 import {isIntegerInRange} from '../../utils/numbers';
 import {formatCount} from '../../utils/plural';
 import {findJsonErrorLine} from '../json_syntax';
+import {formatFieldLines, isObject, removeByteOrderMark} from '../json_text';
 import {getTabPath} from '../media_paths';
 import {
   DEFAULT_TEMPO_BPM,
@@ -19,10 +20,6 @@ const FORMAT_VERSION = 1;
 const MAX_QUOTED_LENGTH = 48;
 const TECHNIQUE_NAMES = Object.keys(TECHNIQUES);
 
-function isObject(value) {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
-}
-
 function quoteValue(value) {
   const text = JSON.stringify(value) ?? 'missing';
   return text.length > MAX_QUOTED_LENGTH
@@ -39,7 +36,7 @@ function createFieldError(field, value, expectation) {
   );
 }
 
-function checkRange(field, value, minimum, maximum) {
+function assertRange(field, value, minimum, maximum) {
   if (!isIntegerInRange(value, minimum, maximum)) {
     const expectation = `a whole number from ${minimum} to ${maximum}`;
     throw createFieldError(field, value, expectation);
@@ -116,7 +113,7 @@ function parseJson(text) {
  * optional ones. Throws an AppError that names the first invalid value.
  */
 export function parseTabJson(text) {
-  const value = parseJson(text.replace(/^\uFEFF/, ''));
+  const value = parseJson(removeByteOrderMark(text));
   if (!isObject(value)) {
     throw createFieldError('the content', value, 'a JSON object');
   }
@@ -139,24 +136,20 @@ export function parseTabJson(text) {
     throw createFieldError('"tuning"', tuning, expectation);
   }
   const tempoBpm = value.tempoBpm ?? DEFAULT_TEMPO_BPM;
-  checkRange('"tempoBpm"', tempoBpm, MIN_TEMPO_BPM, MAX_TEMPO_BPM);
+  assertRange('"tempoBpm"', tempoBpm, MIN_TEMPO_BPM, MAX_TEMPO_BPM);
   const capo = value.capo ?? 0;
-  checkRange('"capo"', capo, 0, MAX_CAPO);
+  assertRange('"capo"', capo, 0, MAX_CAPO);
   const columns = parseColumns(value.columns, tuning.length);
   return {...value, version, name, tempoBpm, capo, columns};
 }
 
 /** Writes one field per line, then one column per line. */
 export function serializeTabJson({columns, ...fields}) {
-  const fieldLines = Object.entries({version: FORMAT_VERSION, ...fields})
-    .filter(([, value]) => value !== undefined)
-    .map(
-      ([key, value]) => `  ${JSON.stringify(key)}: ${JSON.stringify(value)},`,
-    );
+  const fieldLines = formatFieldLines({version: FORMAT_VERSION, ...fields});
   const columnLines = columns.map(column => `    ${JSON.stringify(column)}`);
   return [
     '{',
-    ...fieldLines,
+    ...fieldLines.map(line => `${line},`),
     '  "columns": [',
     columnLines.join(',\n'),
     '  ]',

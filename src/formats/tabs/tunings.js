@@ -22,7 +22,7 @@ const PITCH_PATTERN = /^([A-G])([#b]?)([0-8])$/;
 const NOTE_NAMES = 'C C# D Eb E F F# G Ab A Bb B'.split(' ');
 const ACCIDENTAL_SEMITONES = {'': 0, '#': 1, b: -1};
 
-export function isValidPitch(pitch) {
+function isValidPitch(pitch) {
   return typeof pitch === 'string' && PITCH_PATTERN.test(pitch);
 }
 

@@ -10,9 +10,9 @@ export const FLAG_UTF8_NAME = 0x0800;
 export const METHOD_STORED = 0;
 export const METHOD_DEFLATED = 8;
 
-export const MAX_ENTRY_COUNT = 5000;
+const MAX_ENTRY_COUNT = 5000;
 // Below 2^31, because Android's fs library reads at a 32-bit position.
-export const MAX_UNPACKED_BYTES = 2e9;
+const MAX_UNPACKED_BYTES = 2e9;
 
 export function assertEntryCount(entryCount) {
   if (entryCount > MAX_ENTRY_COUNT) {

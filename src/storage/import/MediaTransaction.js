@@ -1,41 +1,28 @@
 import {
   getAudioMetadataPath,
-  getAudioPath,
   getMediaPath,
   getTabPath,
   MEDIA_DIRECTORY,
   parseMediaFileName,
 } from '../../formats/media_paths';
 import {
+  createRecordingMetadata,
   MAX_LABEL_LENGTH,
-  parseRecordingJson,
+  replaceRecordingIds,
   serializeRecordingJson,
 } from '../../formats/recordings/recording_json';
 import {replaceTabIds} from '../../formats/tabs/tab_json';
 import {createId} from '../../utils/ids';
 import {joinPath} from '../../utils/paths';
 
-function replaceRecordingIds(text, {id, noteId}) {
-  const fileName = getAudioPath(id);
-  return serializeRecordingJson({
-    ...parseRecordingJson(text),
-    id,
-    noteId,
-    fileName,
-  });
-}
-
 function formatNewMetadata({name, header}, id) {
-  return serializeRecordingJson({
-    id,
-    noteId: null,
-    fileName: getAudioPath(id),
-    durationMs: Math.round(header.durationMs),
-    sampleRate: header.sampleRate,
-    quality: header.sampleRate >= 48000 ? 'high' : 'standard',
-    createdAt: new Date().toISOString(),
-    label: [...name].slice(0, MAX_LABEL_LENGTH).join('') || null,
-  });
+  return serializeRecordingJson(
+    createRecordingMetadata(id, header, {
+      quality: header.sampleRate >= 48000 ? 'high' : 'standard',
+      createdAt: new Date().toISOString(),
+      label: [...name].slice(0, MAX_LABEL_LENGTH).join('') || null,
+    }),
+  );
 }
 
 /** Moves the media of one import into the root, and can take all of it back. */

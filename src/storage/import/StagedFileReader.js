@@ -2,7 +2,7 @@ import {assertNoteSize} from '../../formats/notes/note_content';
 import {parseTabJson} from '../../formats/tabs/tab_json';
 import {getReadableStem} from '../../formats/zip/note_archive';
 import {AppError} from '../../utils/errors';
-import {isUtf8Text} from '../../utils/utf8';
+import {createEncodingError, isUtf8Text} from '../../utils/utf8';
 import {readAudioHeader} from '../RecordingFiles';
 
 const SIGNATURE_BYTES = 512;
@@ -39,10 +39,7 @@ export class StagedFileReader {
     assertNoteSize(size);
     const text = await this.fileSystem.readText(path);
     if (!isUtf8Text(text, size)) {
-      throw new AppError(
-        `file at path ${path} is not UTF-8 text`,
-        'This file isn’t saved as UTF-8.',
-      );
+      throw createEncodingError(path);
     }
     return text;
   }

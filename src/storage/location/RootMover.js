@@ -17,7 +17,7 @@ const DOWNLOAD_BATCH_SIZE = 8;
 export class RootMover {
   /** How many files differed from one of the same name, and were both kept. */
   collisionCounts = {notes: 0, media: 0};
-  isCancelled = false;
+  isCanceled = false;
   cancellation = new Promise(resolve => {
     this.resolveCancellation = resolve;
   });
@@ -54,7 +54,7 @@ export class RootMover {
       const batch = steps.slice(index, index + DOWNLOAD_BATCH_SIZE);
       const downloads = batch.map(step => this.downloadStepFiles(step));
       await Promise.race([Promise.all(downloads), this.cancellation]);
-      if (this.isCancelled) {
+      if (this.isCanceled) {
         return false;
       }
     }
@@ -62,7 +62,7 @@ export class RootMover {
   }
 
   cancelDownloads() {
-    this.isCancelled = true;
+    this.isCanceled = true;
     this.resolveCancellation();
   }
 

@@ -1,11 +1,16 @@
-import {MEDIA_DIRECTORY} from '../../formats/media_paths';
-import {getCollisionKey, removeExtension} from '../../utils/file_names';
-import {createId, UUID_SOURCE} from '../../utils/ids';
+import {
+  getMediaPath,
+  MEDIA_DIRECTORY,
+  parseMediaFileName,
+} from '../../formats/media_paths';
+import {
+  getCollisionKey,
+  MAX_STEM_BYTES,
+  removeExtension,
+} from '../../utils/file_names';
+import {createId} from '../../utils/ids';
 import {joinPath} from '../../utils/paths';
 import {truncateToBytes} from '../../utils/utf8';
-
-const MAX_STEM_BYTES = 200;
-const TOKEN_FILE_PATTERN = new RegExp(`^${UUID_SOURCE}(\\.m4a|\\.tab\\.json)$`);
 
 /** The names in one directory of the destination, present and planned. */
 class DirectoryNames {
@@ -44,9 +49,9 @@ class DirectoryNames {
    * gets a new id instead of a number, so that the app still lists it.
    */
   reserveAlternative(name) {
-    if (this.path === MEDIA_DIRECTORY && TOKEN_FILE_PATTERN.test(name)) {
-      const newName = name.replace(TOKEN_FILE_PATTERN, `${createId()}$1`);
-      return {path: joinPath(this.path, newName)};
+    const media = this.path === MEDIA_DIRECTORY && parseMediaFileName(name);
+    if (media?.isPrimary) {
+      return {path: getMediaPath({...media.token, id: createId()})};
     }
     const stem = removeExtension(name);
     const extension = name.slice(stem.length);

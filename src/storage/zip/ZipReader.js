@@ -24,12 +24,7 @@ export class ZipReader {
   }
 
   async listEntries(zipPath) {
-    const {size} = await this.fileSystem.getStat(zipPath);
-    return readZipEntries({
-      size,
-      readBytes: (position, length) =>
-        this.fileSystem.readBytes(zipPath, position, length),
-    });
+    return readZipEntries(await this.fileSystem.createReader(zipPath));
   }
 
   /**

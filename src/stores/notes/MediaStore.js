@@ -1,6 +1,6 @@
 import {compareShallow, computed, makeObservable} from 'mobx';
 import {MEDIA_DIRECTORY} from '../../formats/media_paths';
-import {formatTokenMarker} from '../../formats/tokens';
+import {formatTokenMarker, isSameToken} from '../../formats/tokens';
 import {Emitter} from '../../utils/emitter';
 import {AppError, withUserMessage} from '../../utils/errors';
 
@@ -142,7 +142,7 @@ export class MediaStore {
 
   findReferencingNotes(token) {
     const hasToken = ({tokens}) =>
-      tokens.some(({type, id}) => type === token.type && id === token.id);
+      tokens.some(each => isSameToken(each, token));
     return [
       ...new Set([
         ...this.noteIndex.notes.filter(hasToken),

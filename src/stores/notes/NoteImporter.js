@@ -7,8 +7,8 @@ import {
   normalizeTitle,
   sanitizeFileName,
 } from '../../formats/notes/note_names';
-import {AppError} from '../../utils/errors';
 import {joinPath} from '../../utils/paths';
+import {createEncodingError} from '../../utils/utf8';
 
 /** Adds Markdown files from outside the root without replacing any note. */
 export class NoteImporter {
@@ -22,10 +22,7 @@ export class NoteImporter {
   async importFile({fileName, text, directoryPath}) {
     assertNoteSize(text.length);
     if (text.includes('\0')) {
-      throw new AppError(
-        `text of ${fileName} must not contain NUL`,
-        'This file isn’t saved as UTF-8.',
-      );
+      throw createEncodingError(fileName);
     }
     await this.noteIndex.waitUntilComplete();
     const {note} = await this.noteFiles.runExclusive(() =>

@@ -179,10 +179,9 @@ export class PendingRecordingStore {
     const {id, noteId, quality, createdAt, peaks} = pending;
     const label = this.createLabel(this.findNote(pending)?.recordingIds ?? []);
     await this.recordingFiles.updateMetadata(id, {
+      header,
       defaults: {
         noteId,
-        durationMs: Math.round(header.durationMs),
-        sampleRate: header.sampleRate,
         quality,
         createdAt,
         label,

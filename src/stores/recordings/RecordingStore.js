@@ -172,11 +172,8 @@ export class RecordingStore {
   async save(recording, changes) {
     const metadata = await this.files.updateMetadata(recording.id, {
       changes,
-      defaults: {
-        durationMs: Math.round(recording.durationMs),
-        sampleRate: recording.header?.sampleRate,
-        peaks: recording.peaks,
-      },
+      header: recording.header,
+      defaults: {peaks: recording.peaks},
     });
     recording.update({metadata});
   }

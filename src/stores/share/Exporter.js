@@ -21,10 +21,7 @@ import {
 import {yieldToEventLoop} from '../../utils/batches';
 import {AppError, withUserMessage} from '../../utils/errors';
 import {toPortableFileName} from '../../utils/file_names';
-
-function encodeText(text) {
-  return new TextEncoder().encode(text);
-}
+import {encodeUtf8} from '../../utils/utf8';
 
 function assertNoProblem({token, name, problem}) {
   if (problem) {
@@ -113,8 +110,8 @@ export class Exporter {
         name: toPortableFileName(note.fileName),
         bytes: await this.readNoteBytes(content),
       },
-      {name: textFileName, bytes: encodeText(text)},
-      {name: MANIFEST_ENTRY_NAME, bytes: encodeText(manifest)},
+      {name: textFileName, bytes: encodeUtf8(text)},
+      {name: MANIFEST_ENTRY_NAME, bytes: encodeUtf8(manifest)},
     ];
     for (const item of mediaItems.filter(each => each.isAvailable)) {
       sources.push(...(await task.waitFor(this.listMediaSources(item))));
@@ -150,12 +147,12 @@ export class Exporter {
       .catch(() => null);
     return savedText?.replace(/\0/g, '') === fileText
       ? this.readBytes(note.path)
-      : encodeText(fileText);
+      : encodeUtf8(fileText);
   }
 
   async readTabBytes({token, tab, hasUnsavedEdits}) {
     return hasUnsavedEdits
-      ? encodeText(serializeTabJson(tab))
+      ? encodeUtf8(serializeTabJson(tab))
       : this.readBytes(getTabPath(token.id));
   }
 
