@@ -12,6 +12,7 @@ export function createTabServices(device, services) {
 
   lifecycle.onLeaveForeground(() => tabStore.saveAll());
   storageRoot.onBeforeChange(() => tabStore.saveAll());
+  noteStore.setOpenTabPredicate(id => tabStore.isOpen(id));
   noteStore.onRescan(() => tabStore.refreshAll());
   mediaStore.onBeforeDelete(
     ({type, id}) => type === 'tab' && tabStore.discardEdits(id),

@@ -6,7 +6,7 @@ import {LinkSheet} from './link_sheet';
 
 /** Returns the toolbar actions that put a link, recording or tab at the caret. */
 export function useInsertActions(editor) {
-  const {messageStore, noteStore, recorderStore, tabStore} = useServices();
+  const {messageStore, recorderStore, tabStore} = useServices();
   const navigation = useNavigation();
   const showSheet = useShowSheet();
   const isInsertingTabRef = useRef(false);
@@ -38,8 +38,7 @@ export function useInsertActions(editor) {
       editor.caret.holdInsertionPoint({shouldRefocus: false});
       editor.caret.release();
       const {note} = editor.noteDocument;
-      const tabId = await tabStore.createTab({note});
-      await noteStore.addToken(note, {type: 'tab', id: tabId});
+      const tabId = await tabStore.insertTab(note);
       navigation.navigate('TabEditor', {tabId, noteKey: note.key});
     } catch (error) {
       messageStore.showError(error, 'Couldn’t create the tab.');

@@ -9,6 +9,9 @@ import {joinPath} from '../../utils/paths';
 
 /** Writes new notes and copies. Call it inside NoteFiles.runExclusive. */
 export class NoteCreator {
+  /** A copy shares an open tab, whose editor goes on writing to the original. */
+  isTabOpen = () => false;
+
   constructor({noteFiles, mediaFiles, noteIndex, mediaIndex}) {
     this.noteFiles = noteFiles;
     this.mediaFiles = mediaFiles;
@@ -39,7 +42,7 @@ export class NoteCreator {
     const draft = parseNoteText(formatNewNote({header, body}, name.title));
     const copiedTabIds = new Map();
     try {
-      for (const tabId of tabIds) {
+      for (const tabId of tabIds.filter(id => !this.isTabOpen(id))) {
         const copyId = await this.mediaFiles.copyTab(tabId, draft.fields.id);
         if (copyId) {
           copiedTabIds.set(tabId, copyId);

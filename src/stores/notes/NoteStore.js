@@ -59,6 +59,11 @@ export class NoteStore {
     return this.refresher.rescanEmitter.subscribe(listener);
   }
 
+  /** A copy of a note shares the tabs for which `isTabOpen(id)` is true. */
+  setOpenTabPredicate(isTabOpen) {
+    this.noteCreator.isTabOpen = isTabOpen;
+  }
+
   waitForIndex() {
     return this.noteIndex.waitUntilComplete();
   }

@@ -19,12 +19,14 @@ export class TabStore {
   constructor({
     tabFiles,
     conflictLinker,
+    noteStore,
     mediaStore,
     settingsStore,
     messageStore,
   }) {
     this.tabFiles = tabFiles;
     this.conflictLinker = conflictLinker;
+    this.noteStore = noteStore;
     this.mediaStore = mediaStore;
     this.settingsStore = settingsStore;
     this.messageStore = messageStore;
@@ -48,6 +50,19 @@ export class TabStore {
     });
     this.mediaStore.registerMedia(toToken(id));
     await this.refreshTab(id);
+    return id;
+  }
+
+  /** Creates a tab, adds its token to `note`, and resolves to its id. */
+  async insertTab(note) {
+    const id = await this.createTab({note});
+    // While it is open, a conflict copy of `note` keeps this id.
+    const tabDocument = await this.openTab(id, {note});
+    try {
+      await this.noteStore.addToken(note, toToken(id));
+    } finally {
+      await this.closeTab(tabDocument);
+    }
     return id;
   }
 
@@ -87,6 +102,10 @@ export class TabStore {
     tabDocument.openCount -= 1;
     await tabDocument.save();
     this.dropIfFinished(tabDocument);
+  }
+
+  isOpen(id) {
+    return this.findDocument(id) !== undefined;
   }
 
   async renameTab(id, name) {
@@ -190,7 +209,7 @@ export class TabStore {
     }
     this.messageStore.setBanner(SAVE_BANNER_KEY, {
       text: 'Couldn’t save your tab. Keep Riffleaf open so it can retry.',
-      actions: [{label: 'Retry', onPress: () => this.saveAll()}],
+      actions: [{label: 'Try again', onPress: () => this.saveAll()}],
     });
   }
 
