@@ -3,6 +3,7 @@ import {
   getAudioMetadataPath,
   getMediaPath,
   getTabPath,
+  MEDIA_DIRECTORY,
 } from '../formats/media_paths';
 import {replaceTabIds} from '../formats/tabs/tab_json';
 import {createId} from '../utils/ids';
@@ -11,6 +12,10 @@ import {createId} from '../utils/ids';
 export class MediaFiles {
   constructor({storageRoot}) {
     this.storageRoot = storageRoot;
+  }
+
+  runExclusive(task) {
+    return this.storageRoot.runExclusive(MEDIA_DIRECTORY, task);
   }
 
   /** Resolves to the string under `nameKey`, or to '' if it cannot be read. */

@@ -79,22 +79,32 @@ export class MediaStore {
   }
 
   /**
+   * Runs `task` apart from every deletion, and on one root. An import needs this,
+   * because it can reuse a recording that no note references yet.
+   */
+  runExclusive(task) {
+    return this.mediaFiles.runExclusive(task);
+  }
+
+  /**
    * Deletes the files of `token` unless a note other than `ignoredNote` uses it.
    * Resolves to {isDeleted, referencingNotes}.
    */
-  async deleteMedia(token, {ignoredNote} = {}) {
+  deleteMedia(token, {ignoredNote} = {}) {
     const ignoredDocument = this.openDocuments.findDocument(ignoredNote);
-    await this.refreshReferences();
-    // After a conflict, the edit that removed the token is in the copy.
-    const editedNote = ignoredDocument?.note ?? ignoredNote;
-    const referencingNotes = this.findReferencingNotes(token).filter(
-      note => note !== editedNote,
-    );
-    const isDeleted = referencingNotes.length === 0;
-    if (isDeleted) {
-      await this.removeFiles(token);
-    }
-    return {isDeleted, referencingNotes};
+    return this.runExclusive(async () => {
+      await this.refreshReferences();
+      // After a conflict, the edit that removed the token is in the copy.
+      const editedNote = ignoredDocument?.note ?? ignoredNote;
+      const referencingNotes = this.findReferencingNotes(token).filter(
+        note => note !== editedNote,
+      );
+      const isDeleted = referencingNotes.length === 0;
+      if (isDeleted) {
+        await this.removeFiles(token);
+      }
+      return {isDeleted, referencingNotes};
+    });
   }
 
   /** Deletes those of `tokens` that no note uses. Resolves to how many remain. */
@@ -102,14 +112,16 @@ export class MediaStore {
     if (tokens.length === 0) {
       return 0;
     }
-    await this.refreshReferences();
-    const unusedTokens = tokens.filter(
-      token => this.findReferencingNotes(token).length === 0,
-    );
-    for (const token of unusedTokens) {
-      await this.removeFiles(token);
-    }
-    return tokens.length - unusedTokens.length;
+    return this.runExclusive(async () => {
+      await this.refreshReferences();
+      const unusedTokens = tokens.filter(
+        token => this.findReferencingNotes(token).length === 0,
+      );
+      for (const token of unusedTokens) {
+        await this.removeFiles(token);
+      }
+      return tokens.length - unusedTokens.length;
+    });
   }
 
   /** Saves and rescans, and rejects if a note on this device cannot be checked. */

@@ -141,7 +141,7 @@ export class Importer {
     const transaction = new MediaTransaction(this);
     const createdNotes = [];
     try {
-      await this.storageRoot.runExclusive('import', () =>
+      await this.mediaStore.runExclusive(() =>
         addFiles(transaction, createdNotes),
       );
       return createdNotes;
