@@ -10,6 +10,7 @@ import {
 import {scanRoot} from '../../storage/root_scan';
 import {AppError} from '../../utils/errors';
 import {Note} from '../models/Note';
+import {findMovedNotes} from './moved_notes';
 import {NoteIndexer} from './NoteIndexer';
 
 function hasFileChanged(previousEntry, entry) {
@@ -18,13 +19,6 @@ function hasFileChanged(previousEntry, entry) {
     previousEntry.size !== entry.size ||
     previousEntry.isDownloaded !== entry.isDownloaded
   );
-}
-
-// A file from elsewhere has no id, and is recognized by its body.
-function isSameNote(note, content) {
-  return note.id
-    ? content.fields.id === note.id
-    : !content.fields.id && note.body !== '' && content.body === note.body;
 }
 
 /**
@@ -130,24 +124,12 @@ export class NoteIndex {
     }
 
     const knownNotes = this.getNotesByPath();
-    const candidates = [];
-    for (const entry of entries) {
-      if (entry.isDownloaded && !knownNotes.has(entry.path)) {
-        const content = await this.noteFiles
-          .readContent(entry)
-          .catch(() => null);
-        candidates.push({path: entry.path, content});
-      }
-    }
-    for (const note of missingNotes) {
-      const matches = candidates.filter(
-        ({content}) => content && isSameNote(note, content),
-      );
-      if (matches.length === 1) {
-        this.recordMove(note, matches[0].path);
-        matches[0].content = null;
-      }
-    }
+    const newPaths = await findMovedNotes(
+      missingNotes,
+      entries.filter(entry => !knownNotes.has(entry.path)),
+      this.noteFiles,
+    );
+    newPaths.forEach((path, note) => this.recordMove(note, path));
   }
 
   getNotesByPath() {
