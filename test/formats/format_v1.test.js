@@ -3,7 +3,8 @@ import fs from 'fs';
 import path from 'path';
 import {formatAsciiTab} from '../../src/formats/tabs/tab_ascii';
 import {createTestApp} from '../support/create_test_app';
-import {findNote, RECORDING, recordPaths, TAB} from '../support/note_helpers';
+import {recordPaths} from '../support/fs_interception';
+import {findNote, RECORDING, TAB} from '../support/note_helpers';
 
 const ROOT_PATH = path.join(__dirname, '../fixtures/format_v1');
 

@@ -16,16 +16,15 @@ import {TabEditor} from '../../src/stores/tabs/TabEditor';
 import {formatNativeHtml, parseNativeHtml} from '../fakes/enriched/native_html';
 import {BUNDLE_PATH} from '../fakes/share_libraries';
 import {createTestApp} from '../support/create_test_app';
+import {RECORDING_ID, TAB_ID} from '../support/sample_ids';
 import {
   exportZip,
-  formatNoteFile,
+  formatSongFile,
   importContent,
   NOTE_PATH,
-  readAllFiles,
+  readFilesAsBase64,
   readFirstNote,
-  RECORDING_ID,
   SONG_FILES,
-  TAB_ID,
 } from '../support/shared_song';
 import {TestFiles} from '../support/test_files';
 
@@ -135,14 +134,14 @@ export async function checkZipRoundTrip(platform) {
 
   await importContent(recipient, await exportZip(sender));
 
-  assertEqual('files', readAllFiles(recipient), readAllFiles(sender));
+  assertEqual('files', readFilesAsBase64(recipient), readFilesAsBase64(sender));
 }
 
 export async function checkPdf(platform) {
   const body = `{{tab:${TAB_ID}}}\n${'**Café** F♯m река\n'.repeat(40)}`;
   const app = await createTestApp({
     platform,
-    files: {...SONG_FILES, [NOTE_PATH]: formatNoteFile(body)},
+    files: {...SONG_FILES, [NOTE_PATH]: formatSongFile(body)},
   });
   // The VM cannot read files, so scripts/run_on_hermes.mjs defines FONT_FILES.
   const bundle = new TestFiles(app.volume, BUNDLE_PATH);

@@ -2,15 +2,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {KeyboardController} from 'react-native-keyboard-controller';
 import {pressByRole} from '../support/browse_actions';
-import {createICloudApp, holdOperation} from '../support/icloud_app';
-import {
-  failOperation,
-  findNote,
-  TAB_MARKER,
-  TAB_PATH,
-  TAB_TEXT,
-} from '../support/note_helpers';
-import {advanceTime} from '../support/render_app';
 import {
   actOnInput,
   chooseMenuItem,
@@ -18,7 +9,12 @@ import {
   press,
   typeText,
 } from '../support/editor_actions';
+import {failOperation, holdOperation} from '../support/fs_interception';
+import {createICloudApp} from '../support/icloud_app';
+import {findNote, TAB_MARKER, TAB_TEXT} from '../support/note_helpers';
+import {advanceTime} from '../support/render_app';
 import {renderEditor} from '../support/render_editor';
+import {TAB_PATH} from '../support/sample_ids';
 
 async function focusAndType(text) {
   await actOnInput(0, view => view.focus());

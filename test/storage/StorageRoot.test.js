@@ -1,4 +1,5 @@
-import {createICloudApp, holdOperation} from '../support/icloud_app';
+import {holdOperation} from '../support/fs_interception';
+import {createICloudApp} from '../support/icloud_app';
 
 describe.each([
   ['a placeholder', {isDataless: false}],

@@ -64,18 +64,3 @@ export function readAllFiles(files) {
     files.listPaths().map(path => [path, files.readText(path)]),
   );
 }
-
-/**
- * Holds the first `operation` of `fs`. Resolves, once it has been reached, to
- * the function that lets it continue.
- */
-export function holdOperation(fs, operation) {
-  return new Promise(resolve => {
-    fs.intercept = name => {
-      if (name === operation) {
-        fs.intercept = null;
-        return new Promise(release => resolve(release));
-      }
-    };
-  });
-}

@@ -6,11 +6,10 @@ import {
   deleteNoteAndMedia,
   formatNoteFile,
   RECORDING_MARKER,
-  RECORDING_PATH,
   TAB_MARKER,
-  TAB_PATH,
   TAB_TEXT,
 } from './note_helpers';
+import {AUDIO_PATH, TAB_PATH} from './sample_ids';
 
 const TITLES = ['Ferry', 'ferry', 'Harbour', 'Ferry (conflict)', ''];
 const DIRECTORY_PATHS = ['', 'Songs', 'Songs/demos'];
@@ -42,7 +41,7 @@ export class NoteModel {
           `${this.createLine()}${TAB_MARKER}\n${RECORDING_MARKER}\n`,
         ),
         'Songs/Harbour.md': `${this.createLine()}${RECORDING_MARKER}\n`,
-        [RECORDING_PATH]: 'audio',
+        [AUDIO_PATH]: 'audio',
         [TAB_PATH]: TAB_TEXT,
       },
     });

@@ -1,6 +1,7 @@
 import {TabEditor} from '../../src/stores/tabs/TabEditor';
 import {createTestApp} from './create_test_app';
-import {buildTabText, TAB_ID, TAB_PATH} from './tab_fixtures';
+import {TAB_ID, TAB_PATH} from './sample_ids';
+import {buildTabText} from './tab_fixtures';
 
 export const NOTE_PATH = 'ferry.md';
 export const NOTE_TEXT = `verse\n{{tab:${TAB_ID}}}\nchorus\n`;

@@ -1,9 +1,7 @@
 import {buildM4a} from '../fakes/audio/m4a_file';
+import {AUDIO_PATH, METADATA_PATH, RECORDING_ID} from './sample_ids';
 
-export const RECORDING_ID = '7c9e6679-7425-40de-944b-e07fc1f90ae7';
 export const OTHER_RECORDING_ID = '16fd2706-8baf-433b-82eb-8c7fada847da';
-export const AUDIO_PATH = `media/${RECORDING_ID}.m4a`;
-export const METADATA_PATH = `media/${RECORDING_ID}.audio.json`;
 
 /** Returns the files of a note "song.md" with two recordings. */
 export function createRecordingFiles({durationMs = 10000, metadata} = {}) {

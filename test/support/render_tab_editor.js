@@ -9,7 +9,7 @@ import {TabEditorScreen} from '../../src/screens/tab_editor/TabEditorScreen';
 import {FakeMenuView} from '../fakes/menu_view';
 import {createTestApp} from './create_test_app';
 import {advanceTime} from './render_app';
-import {TAB_ID, TAB_PATH} from './tab_fixtures';
+import {TAB_ID, TAB_PATH} from './sample_ids';
 
 const Stack = createNativeStackNavigator();
 

@@ -6,17 +6,18 @@ import {serializeTabJson} from '../../src/formats/tabs/tab_json';
 import {STANDARD_TUNING} from '../../src/formats/tabs/tunings';
 import {ProgressTask} from '../../src/stores/models/ProgressTask';
 import {buildM4a} from '../fakes/audio/m4a_file';
-
-export const NOTE_ID = '0b0e7a52-3c1d-4f6e-9a55-1f2d3c4b5a69';
-export const RECORDING_ID = '7c9e6679-7425-40de-944b-e07fc1f90ae7';
-export const TAB_ID = '3f2504e0-4f89-41d3-9a0c-0305e82c3301';
+import {
+  AUDIO_PATH,
+  METADATA_PATH,
+  NOTE_ID,
+  RECORDING_ID,
+  TAB_ID,
+  TAB_PATH,
+} from './sample_ids';
 
 export const NOTE_PATH = 'café-song.md';
-export const AUDIO_PATH = `media/${RECORDING_ID}.m4a`;
-export const METADATA_PATH = `media/${RECORDING_ID}.audio.json`;
-export const TAB_PATH = `media/${TAB_ID}.tab.json`;
 
-export function formatNoteFile(body, title = 'Café song') {
+export function formatSongFile(body, title = 'Café song') {
   return `---\nid: ${NOTE_ID}\ntitle: ${title}\n---\n${body}`;
 }
 
@@ -31,7 +32,7 @@ export function createTab(barCount = 1) {
 }
 
 export const SONG_FILES = {
-  [NOTE_PATH]: formatNoteFile(
+  [NOTE_PATH]: formatSongFile(
     `Frost along the gate\n{{audio:${RECORDING_ID}}}\n{{tab:${TAB_ID}}}\n- [ ] find a rhyme\n`,
   ),
   [AUDIO_PATH]: buildM4a({durationMs: 18000}),
@@ -44,7 +45,7 @@ export const SONG_FILES = {
 };
 
 /** Returns the content of every file under the root, in base64 by path. */
-export function readAllFiles({files}) {
+export function readFilesAsBase64({files}) {
   return Object.fromEntries(
     files
       .listPaths()

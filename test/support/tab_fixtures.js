@@ -1,10 +1,7 @@
-import {getTabPath} from '../../src/formats/media_paths';
 import {createEmptyTab} from '../../src/formats/tabs/tab';
 import {serializeTabJson} from '../../src/formats/tabs/tab_json';
 import {STANDARD_TUNING} from '../../src/formats/tabs/tunings';
-
-export const TAB_ID = '7c9e6679-7425-40de-944b-e07fc1f90ae7';
-export const TAB_PATH = getTabPath(TAB_ID);
+import {TAB_ID} from './sample_ids';
 
 /** `fretsByString` is keyed by string number; string 1 is the highest. */
 export function buildColumn(fretsByString = {}, overrides = {}) {

@@ -3,9 +3,10 @@ import {getObserverTree} from 'mobx';
 import {View} from 'react-native';
 import {KeyboardController} from 'react-native-keyboard-controller';
 import {chooseMenuItem, press} from '../../support/editor_actions';
-import {createRecordingFiles, METADATA_PATH} from '../../support/recordings';
+import {createRecordingFiles} from '../../support/recordings';
 import {advanceTime} from '../../support/render_app';
 import {renderEditor} from '../../support/render_editor';
+import {METADATA_PATH} from '../../support/sample_ids';
 
 function renderChips(metadata = {label: 'Verse'}) {
   const {'song.md': body, ...files} = createRecordingFiles({metadata});

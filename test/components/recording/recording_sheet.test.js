@@ -1,9 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {failWrites} from '../../fakes/fs';
 import {NOTE_PATH, press} from '../../support/editor_actions';
-import {RECORDING_ID} from '../../support/recordings';
 import {advanceTime, renderApp} from '../../support/render_app';
 import {renderEditor} from '../../support/render_editor';
+import {RECORDING_ID} from '../../support/sample_ids';
 
 const SHEET_CLOSE_MS = 1000;
 

@@ -3,12 +3,8 @@ import {failWrites} from '../../fakes/fs';
 import {MemoryVolume} from '../../fakes/memory_volume';
 import {installFonts} from '../../support/bundled_fonts';
 import {advanceTime, renderApp} from '../../support/render_app';
-import {
-  AUDIO_PATH,
-  formatNoteFile,
-  NOTE_PATH,
-  SONG_FILES,
-} from '../../support/shared_song';
+import {AUDIO_PATH} from '../../support/sample_ids';
+import {formatSongFile, NOTE_PATH, SONG_FILES} from '../../support/shared_song';
 import {TestFiles} from '../../support/test_files';
 import {zipWithPython} from '../../support/zip_tools';
 
@@ -87,7 +83,7 @@ describe('sharing from the notes list', () => {
   });
 
   it('offers the text when the PDF would lose a character', async () => {
-    const app = await renderApp({files: {[NOTE_PATH]: formatNoteFile('雨')}});
+    const app = await renderApp({files: {[NOTE_PATH]: formatSongFile('雨')}});
     installFonts(app.volume);
 
     await shareSongAs('PDF');

@@ -1,7 +1,8 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {ServicesContext} from '../../../src/components/services_context';
 import {StorageLocationCard} from '../../../src/components/storage/storage_location_card';
-import {createICloudApp, holdOperation} from '../../support/icloud_app';
+import {holdOperation} from '../../support/fs_interception';
+import {createICloudApp} from '../../support/icloud_app';
 
 async function renderCard(options) {
   const app = await createICloudApp({location: 'local', ...options});

@@ -8,10 +8,11 @@ import {
   pressByRole,
   submitPrompt,
 } from '../../support/browse_actions';
+import {failOperation} from '../../support/fs_interception';
 import {createICloudApp} from '../../support/icloud_app';
-import {failOperation} from '../../support/note_helpers';
 import {advanceTime, renderApp} from '../../support/render_app';
-import {AUDIO_PATH, NOTE_PATH, SONG_FILES} from '../../support/shared_song';
+import {AUDIO_PATH} from '../../support/sample_ids';
+import {NOTE_PATH, SONG_FILES} from '../../support/shared_song';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const FERRY_FILES = {'Ferry.md': 'first line\nSalt on the window'};

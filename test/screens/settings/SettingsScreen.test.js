@@ -1,8 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {pressAlertButton, pressByRole} from '../../support/browse_actions';
 import {createICloudApp} from '../../support/icloud_app';
-import {TAB_MARKER, TAB_PATH, TAB_TEXT} from '../../support/note_helpers';
+import {TAB_MARKER, TAB_TEXT} from '../../support/note_helpers';
 import {renderApp} from '../../support/render_app';
+import {TAB_PATH} from '../../support/sample_ids';
 
 async function renderSettings(options) {
   const app = await renderApp(options);

@@ -6,12 +6,12 @@ import {
   renderTabChip,
   renderTabEditor,
 } from '../../support/render_tab_editor';
+import {TAB_PATH} from '../../support/sample_ids';
 import {
   buildColumn,
   buildColumns,
   buildTab,
   buildTabText,
-  TAB_PATH,
 } from '../../support/tab_fixtures';
 
 const SHORT_TAB_TEXT = buildTabText({columns: [buildColumn(), buildColumn()]});

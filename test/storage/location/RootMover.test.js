@@ -1,5 +1,5 @@
+import {failOperation} from '../../support/fs_interception';
 import {createICloudApp, readAllFiles} from '../../support/icloud_app';
-import {failOperation} from '../../support/note_helpers';
 
 const ID = '7c9e6679-7425-40de-944b-e07fc1f90ae7';
 const TAB_PATH = `media/${ID}.tab.json`;

@@ -1,11 +1,8 @@
 import {autorun} from 'mobx';
 import {failWrites} from '../../fakes/fs';
 import {createTestApp} from '../../support/create_test_app';
-import {
-  createICloudApp,
-  holdOperation,
-  readAllFiles,
-} from '../../support/icloud_app';
+import {holdOperation} from '../../support/fs_interception';
+import {createICloudApp, readAllFiles} from '../../support/icloud_app';
 
 const listBodies = ({noteStore}) =>
   noteStore.notes.map(note => note.body).sort();

@@ -4,14 +4,17 @@ import {serializeTabJson} from '../../../src/formats/tabs/tab_json';
 import {STANDARD_TUNING} from '../../../src/formats/tabs/tunings';
 import {buildM4a} from '../../fakes/audio/m4a_file';
 import {failWrites} from '../../fakes/fs';
-import {createICloudApp, holdOperation} from '../../support/icloud_app';
+import {holdOperation} from '../../support/fs_interception';
+import {createICloudApp} from '../../support/icloud_app';
 import {deleteNoteAndMedia} from '../../support/note_helpers';
+import {
+  AUDIO_PATH,
+  RECORDING_ID,
+  TAB_ID,
+  TAB_PATH,
+} from '../../support/sample_ids';
 
-const AUDIO_ID = '7c9e6679-7425-40de-944b-e07fc1f90ae7';
-const TAB_ID = '0b0e7a52-3c1d-4f6e-9a55-1f2d3c4b5a69';
-const AUDIO_PATH = `media/${AUDIO_ID}.m4a`;
-const TAB_PATH = `media/${TAB_ID}.tab.json`;
-const BODY = `line one\n{{audio:${AUDIO_ID}}}\n{{tab:${TAB_ID}}}\n`;
+const BODY = `line one\n{{audio:${RECORDING_ID}}}\n{{tab:${TAB_ID}}}\n`;
 
 const formatNote = body => `---\ntitle: Ferry\n---\n${body}`;
 const formatTab = name =>
@@ -48,7 +51,7 @@ describe.each([
     const {note, recordingStore, tabStore, mediaStore} =
       await createEvictedApp();
 
-    const recording = recordingStore.getRecording(AUDIO_ID);
+    const recording = recordingStore.getRecording(RECORDING_ID);
     const tab = tabStore.getTab(TAB_ID);
     await waitUntilIdle();
 
@@ -66,7 +69,9 @@ describe.each([
       body: BODY,
       readOnlyReason: null,
     });
-    expect((await recordingStore.loadRecording(AUDIO_ID)).status).toBe('ready');
+    expect((await recordingStore.loadRecording(RECORDING_ID)).status).toBe(
+      'ready',
+    );
     expect((await tabStore.readTab(TAB_ID)).name).toBe('Riff');
   });
 
@@ -77,7 +82,7 @@ describe.each([
     await expect(app.noteStore.openNote(app.note)).rejects.toMatchObject({
       userMessage: expect.stringContaining('Check your connection'),
     });
-    expect((await app.recordingStore.loadRecording(AUDIO_ID)).status).toBe(
+    expect((await app.recordingStore.loadRecording(RECORDING_ID)).status).toBe(
       'offline',
     );
     expect((await app.tabStore.loadTab(TAB_ID)).status).toBe('offline');
@@ -192,7 +197,7 @@ describe('while iCloud is lost', () => {
     const app = await editDuringFallback();
 
     expect(listTitles(app)).toEqual(['Ferry', 'Ferry 2']);
-    expect((await app.recordingStore.loadRecording(AUDIO_ID)).status).toBe(
+    expect((await app.recordingStore.loadRecording(RECORDING_ID)).status).toBe(
       'ready',
     );
   });

@@ -1,24 +1,20 @@
 import {autorun} from 'mobx';
-import {getAudioMetadataPath} from '../../../src/formats/media_paths';
 import {failWrites} from '../../fakes/fs';
 import {createTestApp} from '../../support/create_test_app';
+import {failOperation, recordPaths} from '../../support/fs_interception';
 import {
   createAppWithOpenNote,
-  failOperation,
   formatNoteFile,
   RECORDING,
   RECORDING_MARKER,
-  RECORDING_PATH,
-  recordPaths,
   TAB,
   TAB_MARKER,
-  TAB_PATH,
   TAB_TEXT,
 } from '../../support/note_helpers';
+import {AUDIO_PATH, METADATA_PATH, TAB_PATH} from '../../support/sample_ids';
 
-const METADATA_PATH = getAudioMetadataPath(RECORDING.id);
 const RECORDING_FILES = {
-  [RECORDING_PATH]: 'audio',
+  [AUDIO_PATH]: 'audio',
   [METADATA_PATH]: '{"label": "Hummed chorus"}',
 };
 
@@ -52,7 +48,7 @@ describe('deleteMedia', () => {
     const {deleteRecording, files, mediaStore} = await removeMarker();
     const states = [];
     const recordState = () =>
-      states.push([files.readText('ferry.md'), files.exists(RECORDING_PATH)]);
+      states.push([files.readText('ferry.md'), files.exists(AUDIO_PATH)]);
     mediaStore.onBeforeDelete(recordState);
     mediaStore.onDelete(recordState);
 
@@ -71,7 +67,7 @@ describe('deleteMedia', () => {
 
     await deleteRecording();
 
-    expect(files.exists(RECORDING_PATH)).toBe(false);
+    expect(files.exists(AUDIO_PATH)).toBe(false);
   });
 
   it('keeps media that a note added since the last scan references', async () => {
@@ -82,7 +78,7 @@ describe('deleteMedia', () => {
       isDeleted: false,
       referencingNotes: [{title: 'Other'}],
     });
-    expect(files.exists(RECORDING_PATH)).toBe(true);
+    expect(files.exists(AUDIO_PATH)).toBe(true);
   });
 
   it('keeps media that the outside version of the same note references', async () => {
@@ -144,7 +140,7 @@ describe('deleteMedia', () => {
       await expect(deleteRecording()).rejects.toMatchObject({
         userMessage: expect.stringContaining('couldn’t be read'),
       });
-      expect(files.exists(RECORDING_PATH)).toBe(true);
+      expect(files.exists(AUDIO_PATH)).toBe(true);
     },
   );
 });

@@ -1,19 +1,17 @@
 import {autorun} from 'mobx';
 import {createTestApp} from '../../support/create_test_app';
+import {failOperation} from '../../support/fs_interception';
 import {
   createAppWithOpenNote,
   deleteNoteAndMedia,
-  failOperation,
   findNote,
   formatNoteFile,
-  NOTE_ID,
   RECORDING_MARKER,
-  RECORDING_PATH,
   TAB,
   TAB_MARKER,
-  TAB_PATH,
   TAB_TEXT,
 } from '../../support/note_helpers';
+import {AUDIO_PATH, NOTE_ID, TAB_PATH} from '../../support/sample_ids';
 
 describe('moveNote', () => {
   it('includes an edit made less than 1 s before', async () => {
@@ -94,7 +92,7 @@ describe('moveNote', () => {
 });
 
 describe('deleteNote', () => {
-  const MEDIA_FILES = {[RECORDING_PATH]: 'audio', [TAB_PATH]: TAB_TEXT};
+  const MEDIA_FILES = {[AUDIO_PATH]: 'audio', [TAB_PATH]: TAB_TEXT};
   const BODY = `${RECORDING_MARKER}\n${TAB_MARKER}`;
 
   it('keeps the media', async () => {
@@ -105,7 +103,7 @@ describe('deleteNote', () => {
 
     await noteStore.deleteNote(noteDocument.note);
 
-    expect(files.listPaths()).toEqual([TAB_PATH, RECORDING_PATH]);
+    expect(files.listPaths()).toEqual([TAB_PATH, AUDIO_PATH]);
     expect(noteStore.notes).toEqual([]);
   });
 
@@ -126,7 +124,7 @@ describe('deleteNote', () => {
     const keptCount = await deleteNoteAndMedia(app, noteDocument.note);
 
     expect(keptCount).toBe(1);
-    expect(files.listPaths()).toEqual(['ferry.md', TAB_PATH, RECORDING_PATH]);
+    expect(files.listPaths()).toEqual(['ferry.md', TAB_PATH, AUDIO_PATH]);
   });
 
   it('is not undone by a pending autosave', async () => {
@@ -160,7 +158,7 @@ describe('deleteNote', () => {
         userMessage: 'Couldn’t delete the note.',
       },
     );
-    expect(files.listPaths()).toEqual(['ferry.md', TAB_PATH, RECORDING_PATH]);
+    expect(files.listPaths()).toEqual(['ferry.md', TAB_PATH, AUDIO_PATH]);
   });
 });
 

@@ -6,11 +6,10 @@ import {
   formatNoteFile,
   openNoteAt,
   RECORDING_MARKER,
-  RECORDING_PATH,
   TAB_MARKER,
-  TAB_PATH,
   TAB_TEXT,
 } from '../../support/note_helpers';
+import {AUDIO_PATH, TAB_PATH} from '../../support/sample_ids';
 
 const NOTE_PATH = 'Songs/ferry.md';
 const SAVED_BODY = `saved line\n${RECORDING_MARKER}\n${TAB_MARKER}\n`;
@@ -18,7 +17,7 @@ const INITIAL_FILES = {
   [NOTE_PATH]: formatNoteFile('Ferry', SAVED_BODY),
   'Songs/harbour.md': `sibling line\n${RECORDING_MARKER}`,
   'ferry.md': 'namesake line',
-  [RECORDING_PATH]: 'audio',
+  [AUDIO_PATH]: 'audio',
   [TAB_PATH]: TAB_TEXT,
 };
 

@@ -1,15 +1,17 @@
-import {createICloudApp, holdOperation} from '../../support/icloud_app';
 import {
   failOperation,
+  holdOperation,
+  recordPaths,
+} from '../../support/fs_interception';
+import {createICloudApp} from '../../support/icloud_app';
+import {
   findNote,
   formatNoteFile,
-  NOTE_ID,
   openNoteAt,
   RECORDING,
   RECORDING_MARKER,
-  RECORDING_PATH,
-  recordPaths,
 } from '../../support/note_helpers';
+import {AUDIO_PATH, NOTE_ID} from '../../support/sample_ids';
 
 const FERRY_TEXT = formatNoteFile('Ferry', 'line one');
 
@@ -21,7 +23,7 @@ describe.each([
     const app = await createICloudApp({
       iCloudFiles: {
         'ferry.md': FERRY_TEXT,
-        [RECORDING_PATH]: 'audio',
+        [AUDIO_PATH]: 'audio',
       },
     });
     await app.iCloud.evict('ferry.md', {isDataless});
@@ -155,7 +157,7 @@ describe('media that has moved to iCloud before its note', () => {
   async function interruptMove() {
     const app = await createICloudApp({
       location: 'local',
-      files: {'ferry.md': RECORDING_MARKER, [RECORDING_PATH]: 'audio'},
+      files: {'ferry.md': RECORDING_MARKER, [AUDIO_PATH]: 'audio'},
     });
     failOperation(app.device, 'moveFile', 'ferry.md');
     await app.locationStore.switchLocation('icloud', {shouldMoveFiles: true});
@@ -172,7 +174,7 @@ describe('media that has moved to iCloud before its note', () => {
     await expect(mediaStore.deleteMedia(RECORDING)).rejects.toMatchObject({
       userMessage: expect.stringContaining('haven’t finished moving'),
     });
-    expect(iCloudFiles.listPaths()).toEqual([RECORDING_PATH]);
+    expect(iCloudFiles.listPaths()).toEqual([AUDIO_PATH]);
   });
 });
 

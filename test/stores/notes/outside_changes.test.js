@@ -1,17 +1,15 @@
 import {createTestApp} from '../../support/create_test_app';
-import {holdOperation} from '../../support/icloud_app';
+import {failOperation, holdOperation} from '../../support/fs_interception';
 import {
   createAppWithOpenNote,
-  failOperation,
   findNote,
   formatNoteFile,
-  NOTE_ID,
   openNoteAt,
   TAB,
   TAB_MARKER,
-  TAB_PATH,
   TAB_TEXT,
 } from '../../support/note_helpers';
+import {NOTE_ID, TAB_PATH} from '../../support/sample_ids';
 
 const OUTSIDE_TEXT = formatNoteFile('Ferry', 'line one\noutside');
 

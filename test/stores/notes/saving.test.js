@@ -1,7 +1,7 @@
 import {MAX_NOTE_BYTES} from '../../../src/formats/notes/note_content';
 import {failWrites} from '../../fakes/fs';
 import {createTestApp} from '../../support/create_test_app';
-import {holdOperation} from '../../support/icloud_app';
+import {holdOperation, recordPaths} from '../../support/fs_interception';
 import {
   createAppWithOpenNote,
   findNote,
@@ -9,7 +9,6 @@ import {
   openNoteAt,
   RECORDING,
   RECORDING_MARKER,
-  recordPaths,
 } from '../../support/note_helpers';
 
 function getBanner({messageStore}) {

@@ -1,14 +1,16 @@
 import {autorun} from 'mobx';
 import {createTestApp} from '../../support/create_test_app';
-import {holdOperation} from '../../support/icloud_app';
 import {
   failOperation,
+  holdOperation,
+  recordPaths,
+} from '../../support/fs_interception';
+import {
   findNote,
   formatNoteFile,
   openNoteAt,
   RECORDING,
   RECORDING_MARKER,
-  recordPaths,
   TAB,
   TAB_MARKER,
 } from '../../support/note_helpers';

@@ -1,14 +1,13 @@
 import {failWrites} from '../../fakes/fs';
 import {createTestApp} from '../../support/create_test_app';
-import {holdOperation} from '../../support/icloud_app';
+import {failOperation, holdOperation} from '../../support/fs_interception';
 import {
   createAppWithOpenNote,
-  failOperation,
   findNote,
   formatNoteFile,
-  NOTE_ID,
   openNoteAt,
 } from '../../support/note_helpers';
+import {NOTE_ID} from '../../support/sample_ids';
 
 async function retitle(noteDocument, title) {
   noteDocument.setTitle(title);

@@ -1,11 +1,10 @@
 import {createTestApp} from '../../support/create_test_app';
 import {
-  AUDIO_PATH,
   createRecordingFiles,
   getAudibleOutputs,
   OTHER_RECORDING_ID,
-  RECORDING_ID,
 } from '../../support/recordings';
+import {AUDIO_PATH, RECORDING_ID} from '../../support/sample_ids';
 
 const MARKERS = {loopStartMs: 2000, loopEndMs: 4000};
 const LONG_DURATION_MS = 5 * 60 * 1000 + 1;

@@ -7,7 +7,7 @@ import {
   AUDIO_PATH,
   METADATA_PATH,
   RECORDING_ID,
-} from '../../support/recordings';
+} from '../../support/sample_ids';
 
 const IS_IOS = global.TEST_PLATFORM === 'ios';
 

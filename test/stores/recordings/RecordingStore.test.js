@@ -3,12 +3,12 @@ import {buildM4a, UNFINALIZED_M4A} from '../../fakes/audio/m4a_file';
 import {failWrites} from '../../fakes/fs';
 import {MemoryVolume} from '../../fakes/memory_volume';
 import {createTestApp} from '../../support/create_test_app';
+import {createRecordingFiles} from '../../support/recordings';
 import {
   AUDIO_PATH,
-  createRecordingFiles,
   METADATA_PATH,
   RECORDING_ID,
-} from '../../support/recordings';
+} from '../../support/sample_ids';
 import {TestFiles} from '../../support/test_files';
 
 const REGION = {startMs: 500, endMs: 2500};

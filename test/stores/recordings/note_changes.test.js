@@ -3,8 +3,8 @@ import {deleteNoteAndMedia, findNote} from '../../support/note_helpers';
 import {
   createRecordingFiles,
   getAudibleOutputs,
-  RECORDING_ID,
 } from '../../support/recordings';
+import {RECORDING_ID} from '../../support/sample_ids';
 
 async function createSongApp() {
   const app = await createTestApp({files: createRecordingFiles()});

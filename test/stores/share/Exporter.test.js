@@ -7,15 +7,17 @@ import {installFonts} from '../../support/bundled_fonts';
 import {createTestApp} from '../../support/create_test_app';
 import {
   AUDIO_PATH,
-  exportZip,
-  formatNoteFile,
   METADATA_PATH,
-  NOTE_PATH,
-  readFirstNote,
   RECORDING_ID,
-  SONG_FILES,
   TAB_ID,
   TAB_PATH,
+} from '../../support/sample_ids';
+import {
+  exportZip,
+  formatSongFile,
+  NOTE_PATH,
+  readFirstNote,
+  SONG_FILES,
 } from '../../support/shared_song';
 import {TestFiles} from '../../support/test_files';
 import {testWithInfoZip, unzipWithPython} from '../../support/zip_tools';
@@ -84,7 +86,7 @@ describe('Markdown text', () => {
 
   it('gives a token in the middle of a line its own line', async () => {
     const app = await createSongApp({
-      [NOTE_PATH]: formatNoteFile(`before{{audio:${RECORDING_ID}}}after`),
+      [NOTE_PATH]: formatSongFile(`before{{audio:${RECORDING_ID}}}after`),
     });
 
     expect(await exportText(app)).toContain(
@@ -94,7 +96,7 @@ describe('Markdown text', () => {
 
   it('escapes a title that would read as markup', async () => {
     const app = await createSongApp({
-      [NOTE_PATH]: formatNoteFile('', 'A *loud* one'),
+      [NOTE_PATH]: formatSongFile('', 'A *loud* one'),
     });
 
     expect(await exportText(app)).toMatch(/^# A \\\*loud\\?\* one\n$/);
@@ -155,8 +157,8 @@ describe('zip', () => {
 
     const entries = unzipWithPython(await exportZip(app));
 
-    expect(app.files.readText(NOTE_PATH)).toBe(formatNoteFile('new line'));
-    expect(entries[NOTE_PATH].toString()).toBe(formatNoteFile('new line'));
+    expect(app.files.readText(NOTE_PATH)).toBe(formatSongFile('new line'));
+    expect(entries[NOTE_PATH].toString()).toBe(formatSongFile('new line'));
   });
 
   it('keeps a label with path characters inside the media directory', async () => {
@@ -255,7 +257,7 @@ describe('PDF', () => {
   it('has the title, and as many pages as the song needs', async () => {
     const body = `{{tab:${TAB_ID}}}\n${'Frost along the gate\n'.repeat(70)}`;
 
-    const pdf = await exportPdf({[NOTE_PATH]: formatNoteFile(body)});
+    const pdf = await exportPdf({[NOTE_PATH]: formatSongFile(body)});
 
     expect(pdf.getTitle()).toBe('Café song');
     expect(pdf.getPageCount()).toBe(3);
@@ -264,14 +266,14 @@ describe('PDF', () => {
   it('makes a web link tappable, and no other link', async () => {
     const body = '[demo](https://example.com/a) [x](tel:123)';
 
-    const pdf = await exportPdf({[NOTE_PATH]: formatNoteFile(body)});
+    const pdf = await exportPdf({[NOTE_PATH]: formatSongFile(body)});
 
     expect(pdf.getPage(0).node.Annots().size()).toBe(1);
   });
 
   it('accepts the sharp, flat and natural signs', async () => {
     const pdf = await exportPdf({
-      [NOTE_PATH]: formatNoteFile('F♯m B♭ A♮', 'Waltz in E♭'),
+      [NOTE_PATH]: formatSongFile('F♯m B♭ A♮', 'Waltz in E♭'),
     });
 
     expect(pdf.getTitle()).toBe('Waltz in E♭');
@@ -279,7 +281,7 @@ describe('PDF', () => {
 
   it('names each character that the fonts lack', async () => {
     await expect(
-      exportPdf({[NOTE_PATH]: formatNoteFile('雨 雨 é Я', 'Rain 🎸')}),
+      exportPdf({[NOTE_PATH]: formatSongFile('雨 雨 é Я', 'Rain 🎸')}),
     ).rejects.toMatchObject({missingCharacters: ['🎸', '雨']});
   });
 });

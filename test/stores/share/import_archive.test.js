@@ -2,15 +2,17 @@ import {buildM4a} from '../../fakes/audio/m4a_file';
 import {createTestApp} from '../../support/create_test_app';
 import {
   AUDIO_PATH,
-  exportZip,
-  importContent,
   NOTE_ID,
-  NOTE_PATH,
-  readAllFiles,
   RECORDING_ID,
-  SONG_FILES,
   TAB_ID,
   TAB_PATH,
+} from '../../support/sample_ids';
+import {
+  exportZip,
+  importContent,
+  NOTE_PATH,
+  readFilesAsBase64,
+  SONG_FILES,
 } from '../../support/shared_song';
 import {
   unzipWithPython,
@@ -29,7 +31,7 @@ beforeAll(async () => {
   const sender = await createTestApp({files: SONG_FILES});
   songZip = await exportZip(sender);
   songEntries = unzipWithPython(songZip);
-  expectedFiles = readAllFiles(sender);
+  expectedFiles = readFilesAsBase64(sender);
 });
 
 function renameEntries(getName) {
@@ -75,7 +77,7 @@ describe('into an empty root', () => {
   ])('restores every file byte for byte from %s', async (writer, createZip) => {
     const app = await importZip(createZip());
 
-    expect(readAllFiles(app)).toEqual(expectedFiles);
+    expect(readFilesAsBase64(app)).toEqual(expectedFiles);
     expect(app.skippedFiles).toEqual([]);
   });
 
@@ -216,7 +218,7 @@ describe('into a root that has the song', () => {
   it('changes no existing file', async () => {
     const app = await importZip(songZip, SONG_FILES);
 
-    expect(readAllFiles(app)).toMatchObject(expectedFiles);
+    expect(readFilesAsBase64(app)).toMatchObject(expectedFiles);
   });
 
   it('adds a copy with a numbered title and a new id', async () => {

@@ -1,11 +1,8 @@
 import {createTestApp} from '../../support/create_test_app';
-import {createICloudApp, holdOperation} from '../../support/icloud_app';
-import {
-  AUDIO_PATH,
-  exportZip,
-  importContent,
-  SONG_FILES,
-} from '../../support/shared_song';
+import {holdOperation} from '../../support/fs_interception';
+import {createICloudApp} from '../../support/icloud_app';
+import {AUDIO_PATH} from '../../support/sample_ids';
+import {exportZip, importContent, SONG_FILES} from '../../support/shared_song';
 
 const SONG_PATHS = Object.keys(SONG_FILES).sort();
 

@@ -4,11 +4,11 @@ import {ProgressTask} from '../../../src/stores/models/ProgressTask';
 import {AppError} from '../../../src/utils/errors';
 import {failWrites} from '../../fakes/fs';
 import {createTestApp} from '../../support/create_test_app';
+import {AUDIO_PATH} from '../../support/sample_ids';
 import {
-  AUDIO_PATH,
   exportZip,
   importContent,
-  readAllFiles,
+  readFilesAsBase64,
   SONG_FILES,
 } from '../../support/shared_song';
 import {
@@ -27,7 +27,7 @@ let expectedFiles;
 beforeAll(async () => {
   const sender = await createTestApp({files: SONG_FILES});
   songZip = await exportZip(sender);
-  expectedFiles = readAllFiles(sender);
+  expectedFiles = readFilesAsBase64(sender);
 });
 
 /** Imports into an empty root, and resolves to {error, files}. */
@@ -37,7 +37,7 @@ async function tryImport(content) {
     () => null,
     reason => reason,
   );
-  return {error, files: readAllFiles(app)};
+  return {error, files: readFilesAsBase64(app)};
 }
 
 async function expectRefusal(content, messagePattern) {
@@ -148,7 +148,7 @@ it('imports nothing after a cancel', async () => {
 
   await expect(importContent(app, songZip, task)).rejects.toThrow('canceled');
 
-  expect(readAllFiles(app)).toEqual({});
+  expect(readFilesAsBase64(app)).toEqual({});
 });
 
 it('leaves the root as it was, whichever write fills the disk', async () => {
@@ -170,7 +170,7 @@ it('leaves the root as it was, whichever write fills the disk', async () => {
     }
 
     failureCount += 1;
-    expect(readAllFiles(app)).toEqual(expectedFiles);
+    expect(readFilesAsBase64(app)).toEqual(expectedFiles);
     expect(app.noteStore.notes).toHaveLength(1);
   }
   expect(failureCount).toBeGreaterThan(3);

@@ -4,13 +4,15 @@ import {buildBox, buildM4a} from '../../fakes/audio/m4a_file';
 import {createTestApp} from '../../support/create_test_app';
 import {
   AUDIO_PATH,
+  RECORDING_ID,
+  TAB_ID,
+  TAB_PATH,
+} from '../../support/sample_ids';
+import {
   importContent,
   NOTE_PATH,
   pickContent,
-  RECORDING_ID,
   SONG_FILES,
-  TAB_ID,
-  TAB_PATH,
 } from '../../support/shared_song';
 import {TestFiles} from '../../support/test_files';
 

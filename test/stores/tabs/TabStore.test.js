@@ -7,12 +7,8 @@ import {
   openTestTab,
   readFirstFret,
 } from '../../support/open_test_tab';
-import {
-  buildColumn,
-  buildTabText,
-  TAB_ID,
-  TAB_PATH,
-} from '../../support/tab_fixtures';
+import {TAB_ID, TAB_PATH} from '../../support/sample_ids';
+import {buildColumn, buildTabText} from '../../support/tab_fixtures';
 
 const TAB_TOKEN = {type: 'tab', id: TAB_ID};
 const OUTSIDE_TEXT = buildTabText({columns: [buildColumn({1: 9})]});

@@ -1,40 +1,25 @@
-import {ICLOUD_PATH} from '../../../dev/fakes/icloud_container';
 import {getTabPath} from '../../../src/formats/media_paths';
 import {findTokens} from '../../../src/formats/tokens';
-import {MemoryVolume} from '../../fakes/memory_volume';
-import {createTestApp} from '../../support/create_test_app';
+import {createICloudApp} from '../../support/icloud_app';
 import {
   NOTE_PATH,
   NOTE_TEXT,
   openTabEditor,
   readFirstFret,
 } from '../../support/open_test_tab';
-import {
-  buildColumn,
-  buildTabText,
-  TAB_ID,
-  TAB_PATH,
-} from '../../support/tab_fixtures';
-import {TestFiles} from '../../support/test_files';
+import {TAB_ID, TAB_PATH} from '../../support/sample_ids';
+import {buildColumn, buildTabText} from '../../support/tab_fixtures';
 
-async function createICloudApp() {
-  const volume = new MemoryVolume();
-  const iCloudFiles = new TestFiles(volume, ICLOUD_PATH);
-  iCloudFiles.write(NOTE_PATH, NOTE_TEXT);
-  iCloudFiles.write(TAB_PATH, buildTabText());
-  const app = await createTestApp({
-    platform: 'ios',
-    volume,
-    isICloudAvailable: true,
-    settings: {storageLocation: 'icloud'},
+function createTabApp() {
+  return createICloudApp({
+    iCloudFiles: {[NOTE_PATH]: NOTE_TEXT, [TAB_PATH]: buildTabText()},
   });
-  return {...app, iCloudFiles, container: app.device.ICloudContainer};
 }
 
 describe('a tab in iCloud', () => {
   it('downloads when it is read', async () => {
-    const {container, tabStore} = await createICloudApp();
-    await container.evict(TAB_PATH);
+    const {iCloud, tabStore} = await createTabApp();
+    await iCloud.evict(TAB_PATH);
 
     const reading = tabStore.readTab(TAB_ID);
     await jest.advanceTimersByTimeAsync(2000);
@@ -43,9 +28,9 @@ describe('a tab in iCloud', () => {
   });
 
   it('is offline, not missing, when the download fails', async () => {
-    const {container, tabStore} = await createICloudApp();
-    await container.evict(TAB_PATH);
-    container.setOffline(true);
+    const {iCloud, tabStore} = await createTabApp();
+    await iCloud.evict(TAB_PATH);
+    iCloud.setOffline(true);
 
     const loading = tabStore.loadTab(TAB_ID);
     await jest.advanceTimersByTimeAsync(60000);
@@ -54,9 +39,8 @@ describe('a tab in iCloud', () => {
   });
 
   it('gets one copy in its note for a conflict version', async () => {
-    const {container, tabStore, noteStore, iCloudFiles} =
-      await createICloudApp();
-    await container.addConflictVersion(
+    const {iCloud, tabStore, noteStore, iCloudFiles} = await createTabApp();
+    await iCloud.addConflictVersion(
       TAB_PATH,
       buildTabText({columns: [buildColumn({1: 9})]}),
     );
@@ -72,11 +56,11 @@ describe('a tab in iCloud', () => {
   });
 
   it('saves its pending edits locally when iCloud vanishes', async () => {
-    const app = await createICloudApp();
+    const app = await createTabApp();
     const {editor} = await openTabEditor(app);
     editor.enterDigit(3);
 
-    app.container.setAvailable(false);
+    app.iCloud.setAvailable(false);
     await app.device.AppState.setState('active');
     await jest.advanceTimersByTimeAsync(1000);
 
