@@ -15,7 +15,7 @@ export function NavigationBar({leading, children}) {
   );
 }
 
-export function BackButton({title, onPress}) {
+export function NavigationBackButton({title, onPress}) {
   return (
     <Touchable label="Back" onPress={onPress} style={styles.back}>
       <Icon icon={ChevronLeft} color="accent" size={28} />

@@ -5,7 +5,7 @@ import {ReadOnlyBanner} from '../../components/editor/read_only_banner';
 import {UnopenedNote} from '../../components/editor/unopened_note';
 import {useNoteEditor} from '../../components/editor/use_note_editor';
 import {
-  BackButton,
+  NavigationBackButton,
   NavigationBar,
 } from '../../components/layout/navigation_bar';
 import {Screen} from '../../components/layout/screen';
@@ -25,7 +25,7 @@ export function NoteEditorScreen({navigation, route}) {
     }
   }
 
-  const backButton = <BackButton title="Notes" onPress={goBack} />;
+  const backButton = <NavigationBackButton title="Notes" onPress={goBack} />;
   if (!editor) {
     return (
       <Screen header={<NavigationBar leading={backButton} />}>

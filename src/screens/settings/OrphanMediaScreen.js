@@ -8,7 +8,7 @@ import {AppText} from '../../components/controls/app_text';
 import {EmptyState} from '../../components/layout/empty_state';
 import {LoadingState} from '../../components/layout/loading_state';
 import {
-  BackButton,
+  NavigationBackButton,
   NavigationBar,
 } from '../../components/layout/navigation_bar';
 import {Screen} from '../../components/layout/screen';
@@ -93,7 +93,10 @@ export function OrphanMediaScreen({navigation}) {
     <>
       <NavigationBar
         leading={
-          <BackButton title="Settings" onPress={() => navigation.goBack()} />
+          <NavigationBackButton
+            title="Settings"
+            onPress={() => navigation.goBack()}
+          />
         }
       />
       <AppText
