@@ -3,7 +3,7 @@ import {EnrichedTextInput} from 'react-native-enriched-html';
 import {escapeHrefs} from '../../src/formats/html/html_reader';
 import {formatInputHtml} from '../../src/formats/html/html_writer';
 import {createPlainLine} from '../../src/formats/markdown/line';
-import {LINE_BREAK_PATTERN} from '../../src/formats/markdown/note_lines';
+import {LINE_BREAK_PATTERN} from '../../src/utils/line_endings';
 
 /** iOS keeps a U+200B in each empty styled line, and its offsets count it. */
 function toIosOffset(container, offset) {

@@ -28,15 +28,15 @@ export class UiThread {
       return Promise.resolve(null);
     }
     return new Promise(resolve => {
-      const abandon = () => finish(null);
-      const timer = setTimeout(abandon, REQUEST_TIMEOUT_MS);
-      const unsubscribe = this.pauseEmitter.subscribe(abandon);
+      const resolveWithNull = () => finish(null);
+      const timer = setTimeout(resolveWithNull, REQUEST_TIMEOUT_MS);
+      const unsubscribe = this.pauseEmitter.subscribe(resolveWithNull);
       function finish(result) {
         clearTimeout(timer);
         unsubscribe();
         resolve(result);
       }
-      sendRequest().then(finish, abandon);
+      sendRequest().then(finish, resolveWithNull);
     });
   }
 }

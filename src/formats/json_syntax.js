@@ -1,4 +1,5 @@
 // JSON.parse on Hermes reports no position, so this module finds it.
+import {LINE_BREAK_PATTERN} from '../utils/line_endings';
 
 // Any other character is a token of its own, which no state accepts.
 const TOKEN_PATTERN =
@@ -43,5 +44,5 @@ function findErrorOffset(text) {
  * being JSON. For a truncated `text` this is its last line.
  */
 export function findJsonErrorLine(text) {
-  return text.slice(0, findErrorOffset(text)).split(/\r\n|\r|\n/).length;
+  return text.slice(0, findErrorOffset(text)).split(LINE_BREAK_PATTERN).length;
 }

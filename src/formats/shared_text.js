@@ -3,13 +3,13 @@
 import {formatLength} from '../utils/duration';
 import {createLine} from './markdown/line';
 import {formatLine} from './markdown/line_formatter';
+import {createRun} from './markdown/runs';
 import {formatAsciiTab} from './tabs/tab_ascii';
 import {isSameToken, TOKEN_MARKER_PATTERN} from './tokens';
 
 /** Escapes `text` where Markdown would read it as markup. */
 function formatLiteralLine(type, text) {
-  const run = {text, isBold: false, isItalic: false, url: null};
-  return formatLine(createLine(type, [run]));
+  return formatLine(createLine(type, [createRun(text)]));
 }
 
 function formatFence(text) {

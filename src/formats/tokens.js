@@ -1,6 +1,6 @@
 // A token is a note's reference to a media file: {type: 'audio' | 'tab', id}.
 import {UUID_SOURCE} from '../utils/ids';
-import {getLineEnding} from './notes/front_matter';
+import {getLineEnding} from '../utils/line_endings';
 
 /** Matches every token marker, and captures its type and id. */
 export const TOKEN_MARKER_PATTERN = new RegExp(

@@ -27,9 +27,9 @@ export class Transport {
     this.playerOptions = {
       ...file,
       listener: {
-        onProgress: positionMs => this.forward('onProgress', positionMs),
-        onEnd: () => this.forward('onEnd'),
-        onInterrupted: () => this.forward('onInterrupted'),
+        onProgress: positionMs => this.forwardEvent('onProgress', positionMs),
+        onEnd: () => this.forwardEvent('onEnd'),
+        onInterrupted: () => this.forwardEvent('onInterrupted'),
       },
     };
   }
@@ -64,7 +64,7 @@ export class Transport {
   }
 
   // Events from before a pause or seek can still be on their way.
-  forward(eventName, ...args) {
+  forwardEvent(eventName, ...args) {
     if (this.targetState === 'playing' && this.pendingPositionMs === null) {
       this.listener[eventName](...args);
     }

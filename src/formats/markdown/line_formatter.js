@@ -26,7 +26,7 @@ function formatPrefix(line, previousLine) {
     : `${bullet} [${line.isChecked ? 'x' : ' '}] `;
 }
 
-function readsBackAs(source, line) {
+function isParsedAs(source, line) {
   return parseLine(source).key === line.key;
 }
 
@@ -39,7 +39,7 @@ function formatCanonicalSource(line, prefix) {
       const startsLikePrefix = getLinePrefix(prefix + content) !== prefix;
       source =
         prefix + (startsLikePrefix ? content.replace(/[^ ]/, '\\$&') : content);
-      if (readsBackAs(source, line)) {
+      if (isParsedAs(source, line)) {
         return source;
       }
     }
@@ -84,7 +84,7 @@ function patchSource(line, previousLine) {
       content.slice(0, offset) +
       line.text.slice(start, nextEnd) +
       content.slice(end);
-    if (readsBackAs(patchedSource, line)) {
+    if (isParsedAs(patchedSource, line)) {
       return patchedSource;
     }
   }

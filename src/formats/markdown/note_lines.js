@@ -1,3 +1,4 @@
+import {LINE_BREAK_PATTERN} from '../../utils/line_endings';
 import {closesFence, findFenceEnd} from './fences';
 import {
   createPlainLine,
@@ -7,8 +8,6 @@ import {
 } from './line';
 import {formatLine} from './line_formatter';
 import {parseLine} from './line_parser';
-
-export const LINE_BREAK_PATTERN = /\r\n|\n|\r/g;
 
 /** Parses `body` into lines. Those inside a code fence are literal text. */
 export function parseNoteLines(body) {

@@ -1,8 +1,9 @@
+import {LINE_BREAK_PATTERN} from '../../utils/line_endings';
 import {TOKEN_MARKER_PATTERN} from '../tokens';
 import {hasInlineMarkup} from './inline_parser';
 import {joinLineTexts} from './line';
 import {getLinePrefix, parseLine} from './line_parser';
-import {LINE_BREAK_PATTERN, parseNoteLines} from './note_lines';
+import {parseNoteLines} from './note_lines';
 
 function getLineText(source) {
   return hasInlineMarkup(source)

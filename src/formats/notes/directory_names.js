@@ -4,7 +4,7 @@ import {getByteLength} from '../../utils/utf8';
 import {MEDIA_DIRECTORY} from '../media_paths';
 
 /** Returns the sentence that says why `name` is refused, or null. */
-function getDirectoryNameProblem(name) {
+function getValidationMessage(name) {
   if (name === '') {
     return 'Give the folder a name.';
   }
@@ -26,11 +26,11 @@ function getDirectoryNameProblem(name) {
 /** Returns `text` without surrounding spaces, or throws an AppError. */
 export function parseDirectoryName(text) {
   const name = text.trim();
-  const problem = getDirectoryNameProblem(name);
-  if (problem) {
+  const userMessage = getValidationMessage(name);
+  if (userMessage) {
     throw new AppError(
       `invalid directory name ${JSON.stringify(text)}`,
-      problem,
+      userMessage,
     );
   }
   return name;

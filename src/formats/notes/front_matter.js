@@ -1,6 +1,7 @@
 // A note's text is its header followed by its body. The header holds the byte
 // order mark and the front matter block, each only if the file has it.
 import {dump, FAILSAFE_SCHEMA, load} from 'js-yaml';
+import {getLineEnding} from '../../utils/line_endings';
 
 const BYTE_ORDER_MARK = '\uFEFF';
 const FIELD_NAMES = ['id', 'title', 'createdAt'];
@@ -18,11 +19,6 @@ function parseMapping(yaml) {
   } catch {
     return null;
   }
-}
-
-/** Returns the first line ending of `text`, or "\n" if it has none. */
-export function getLineEnding(text) {
-  return /\r\n?|\n/.exec(text)?.[0] ?? '\n';
 }
 
 function formatMapping(mapping, lineEnding) {

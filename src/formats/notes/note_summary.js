@@ -1,3 +1,4 @@
+import {LINE_BREAK_PATTERN} from '../../utils/line_endings';
 import {parseDisplayLines} from '../markdown/display_lines';
 import {isHeading} from '../markdown/line';
 
@@ -8,7 +9,7 @@ const LIST_TYPES = ['checkbox', 'bullet', 'numbered'];
 
 /** Parses lazily, since most summaries need only the first line or two. */
 function* readTextLines(body) {
-  for (const source of body.split(/\r\n?|\n/, MAX_LINE_COUNT)) {
+  for (const source of body.split(LINE_BREAK_PATTERN, MAX_LINE_COUNT)) {
     const lines = parseDisplayLines(source.slice(0, MAX_LINE_LENGTH));
     for (const {type, runs = []} of lines) {
       const text = runs.map(run => run.text).join('');

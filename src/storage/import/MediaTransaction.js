@@ -39,9 +39,11 @@ export class MediaTransaction {
   /** Adds `media` without replacing any file, and resolves to its token. */
   async addMedia(media) {
     const {type, path} = media;
-    const isIdFree = media.id && (await this.isFree(getMediaPath(media)));
+    const isIdFree = media.id && (await this.isPathFree(getMediaPath(media)));
     const identicalToken =
-      type === 'audio' && !isIdFree && (await this.findIdentical(media));
+      type === 'audio' &&
+      !isIdFree &&
+      (await this.findIdenticalRecording(media));
     if (identicalToken) {
       return identicalToken;
     }
@@ -59,7 +61,7 @@ export class MediaTransaction {
   /** Resolves to whether the metadata that it added needs its ids written. */
   async addMetadata(media, id) {
     const path = getAudioMetadataPath(id);
-    if (!(await this.isFree(path))) {
+    if (!(await this.isPathFree(path))) {
       return false;
     }
     if (media.metadataPath) {
@@ -101,8 +103,8 @@ export class MediaTransaction {
   }
 
   /** Resolves to the token of a recording with the same content, or to null. */
-  async findIdentical({id, path}) {
-    if (await this.isFree(MEDIA_DIRECTORY)) {
+  async findIdenticalRecording({id, path}) {
+    if (await this.isPathFree(MEDIA_DIRECTORY)) {
       return null;
     }
     const {size} = await this.fileSystem.getStat(path);
@@ -122,7 +124,7 @@ export class MediaTransaction {
     return tokens.find(token => token.id === id) ?? tokens[0] ?? null;
   }
 
-  async isFree(path) {
+  async isPathFree(path) {
     return (await this.storageRoot.getFileStatus(path)) === 'missing';
   }
 

@@ -29,7 +29,7 @@ export class LocationJournal {
   }
 
   /** Replaces the entry, in memory only if the write fails. Never rejects. */
-  async writeOrKeep(fields) {
+  async writeBestEffort(fields) {
     await this.write(fields).catch(() => {
       this.entry = {...EMPTY_ENTRY, ...fields};
     });

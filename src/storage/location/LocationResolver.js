@@ -38,14 +38,17 @@ export class LocationResolver {
   async recordFallback() {
     const {entry} = this.journal;
     if (entry.fallbackStartedAt === null) {
-      await this.journal.writeOrKeep({...entry, fallbackStartedAt: Date.now()});
+      await this.journal.writeBestEffort({
+        ...entry,
+        fallbackStartedAt: Date.now(),
+      });
     }
   }
 
   async clearFallback() {
     const {entry} = this.journal;
     if (entry.fallbackStartedAt !== null) {
-      await this.journal.writeOrKeep({...entry, fallbackStartedAt: null});
+      await this.journal.writeBestEffort({...entry, fallbackStartedAt: null});
     }
   }
 

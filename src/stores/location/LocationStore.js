@@ -81,7 +81,7 @@ export class LocationStore {
 
   /** Follows iCloud's availability. Resolves after every earlier change. */
   refresh() {
-    return this.enqueue(async () => {
+    return this.enqueueChange(async () => {
       const wasAvailable = this.isICloudAvailable;
       await this.applyLocation();
       if (!wasAvailable && this.canResumeMove()) {
@@ -103,14 +103,14 @@ export class LocationStore {
   }
 
   switchLocation(location, {shouldMoveFiles}) {
-    return this.enqueue(() =>
+    return this.enqueueChange(() =>
       shouldMoveFiles ? this.runMove(location) : this.runSwitch(location),
     );
   }
 
   /** Moves what the other location still has to the chosen one. */
   resumeMove() {
-    return this.enqueue(() => this.runResumedMove(this.chosenLocation));
+    return this.enqueueChange(() => this.runResumedMove(this.chosenLocation));
   }
 
   /** Ends a move that is still in its 'download' phase. */
@@ -118,7 +118,7 @@ export class LocationStore {
     this.mover?.cancelDownloads();
   }
 
-  async enqueue(task) {
+  async enqueueChange(task) {
     await this.storageRoot.ready;
     try {
       await this.queue.run('location', task);

@@ -203,14 +203,14 @@ export class NoteIndex {
       this.locationAtom,
     );
     runInAction(() => {
-      this.forgetPath(path);
+      this.removeNoteAtPath(path);
       this.recordWrite(note, file);
     });
     return note;
   }
 
   recordMove(note, path) {
-    this.forgetPath(path);
+    this.removeNoteAtPath(path);
     note.updateEntry({path});
   }
 
@@ -237,7 +237,7 @@ export class NoteIndex {
   }
 
   // A path that the app found free can still have a note from the last scan.
-  forgetPath(path) {
+  removeNoteAtPath(path) {
     const staleNote = this.notes.find(note => note.path === path);
     if (staleNote) {
       this.recordRemoval(staleNote);

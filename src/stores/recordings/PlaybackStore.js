@@ -157,7 +157,7 @@ export class PlaybackStore {
   }
 
   createTransport(recording) {
-    const ifCurrent =
+    const guardHandler =
       handleEvent =>
       (...args) =>
         this.transport === transport && handleEvent(...args);
@@ -170,10 +170,10 @@ export class PlaybackStore {
         header: recording.header,
       },
       listener: {
-        onProgress: ifCurrent(positionMs => this.setPosition(positionMs)),
-        onEnd: ifCurrent(() => this.stop()),
-        onInterrupted: ifCurrent(() => this.pause()),
-        onError: ifCurrent(error => {
+        onProgress: guardHandler(positionMs => this.setPosition(positionMs)),
+        onEnd: guardHandler(() => this.stop()),
+        onInterrupted: guardHandler(() => this.pause()),
+        onError: guardHandler(error => {
           this.stop();
           this.messageStore.showError(error, 'Couldn’t play this recording.');
         }),

@@ -88,7 +88,7 @@ export class RecorderStore {
 
   /** Stops and saves. `cause` is a key of STOP_NOTICES if the user did not ask. */
   stopRecording(cause) {
-    return this.finish(async pending => {
+    return this.finishRecording(async pending => {
       const isSaved = await this.pendingStore.save({
         ...pending,
         elapsedMs: this.elapsedMs,
@@ -101,7 +101,7 @@ export class RecorderStore {
   }
 
   cancelRecording() {
-    return this.finish(pending => this.pendingStore.discard(pending));
+    return this.finishRecording(pending => this.pendingStore.discard(pending));
   }
 
   setStatus(status) {
@@ -152,7 +152,7 @@ export class RecorderStore {
 
   // Only the first caller gets past the status check, so a Stop that races an
   // interruption produces one recording.
-  async finish(handleFile) {
+  async finishRecording(handleFile) {
     if (this.status !== 'recording') {
       return;
     }

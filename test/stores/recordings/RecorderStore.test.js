@@ -160,14 +160,14 @@ describe('recording', () => {
   it('stops a recorder that was still starting at Cancel', async () => {
     const {recorderStore, note, device} = await createApp();
     const {startRecorder} = device.Sound;
-    let cancelling;
+    let canceling;
     device.Sound.startRecorder = (...args) => {
-      cancelling = recorderStore.cancelRecording();
+      canceling = recorderStore.cancelRecording();
       return startRecorder(...args);
     };
 
     await recorderStore.startRecording({note});
-    await cancelling;
+    await canceling;
 
     expect([recorderStore.status, device.isRecording()]).toEqual([
       'idle',
