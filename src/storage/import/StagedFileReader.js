@@ -1,7 +1,6 @@
 import {assertNoteSize} from '../../formats/notes/note_content';
 import {parseTabJson} from '../../formats/tabs/tab_json';
 import {getReadableStem} from '../../formats/zip/note_archive';
-import {AppError} from '../../utils/errors';
 import {createEncodingError, isUtf8Text} from '../../utils/utf8';
 import {readAudioHeader} from '../RecordingFiles';
 
