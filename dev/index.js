@@ -1,4 +1,4 @@
-import {AppRegistry} from 'react-native';
+import {AppRegistry, BackHandler} from 'react-native';
 import {name as appName} from '../app.json';
 import {createApp} from '../src/create_app';
 import {createFakeFs} from '../test/fakes/fs';
@@ -42,6 +42,10 @@ const device = {
   ...createBrowserAudioLibraries(fakeOptions),
   ...createBrowserShareLibraries(fakeOptions),
 };
+
+// A browser has no hardware Back. react-native-web logs an error for each
+// listener, and the sheet library adds one for every sheet.
+BackHandler.addEventListener = () => ({remove() {}});
 
 document.addEventListener('visibilitychange', () =>
   device.AppState.setState(document.hidden ? 'background' : 'active'),

@@ -1,9 +1,11 @@
-// Captures every scene in every variant to .output/screenshots/<variant>/. An
-// optional argument is a regular expression that selects "<variant>/<scene>".
+// Captures every scene in every variant to .output/screenshots/<variant>/, and
+// prints its console errors and accessibility problems. An optional argument is
+// a regular expression that selects "<variant>/<scene>".
 import path from 'node:path';
 import {launchBrowser} from '../../test/e2e/support/browser.mjs';
 import {openPreview} from '../../test/e2e/support/preview.mjs';
 import {OUTPUT_DIRECTORY} from '../metro_bundle.mjs';
+import {auditControls} from './audit.mjs';
 import {applyFontScale} from './font_scale.mjs';
 import {SCENES} from './scenes.mjs';
 
@@ -46,6 +48,12 @@ async function captureScene(
   await page.screenshot({
     path: path.join(OUTPUT_DIRECTORY, 'screenshots', `${name}.png`),
   });
+  const problems = [
+    ...app.pageErrors,
+    ...app.consoleErrors,
+    ...(await page.evaluate(auditControls)),
+  ];
+  problems.forEach(problem => console.log(`  ${problem}`));
   await app.close();
 }
 

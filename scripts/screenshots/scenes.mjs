@@ -1,10 +1,13 @@
 import {
   chooseMenuItem,
   getButton,
+  getOption,
   loadSampleNotes,
+  moveToICloud,
   openBottomTab,
   pressButtons,
   startRecording,
+  swipeRowLeft,
   typeAtEnd,
 } from '../../test/e2e/support/actions.mjs';
 
@@ -62,6 +65,30 @@ async function chooseRowAction(page, name) {
 
 const ON_ICLOUD = {query: '?icloud=available'};
 
+/** A scene that starts in the list, offline, with a note that is only in iCloud. */
+function withUndownloadedNote(prepare) {
+  return {
+    options: {...ON_ICLOUD, files: {'Tide.md': 'Low water at six'}},
+    async prepare(page, {iCloud, pressControl}) {
+      await moveToICloud(page);
+      iCloud.write('.Ferry.md.icloud', 'Salt on the window');
+      iCloud.write(`media/.${MISSING_ID}.m4a.icloud`, '');
+      iCloud.write('Tide.md', `Low water at six\n{{audio:${MISSING_ID}}}\n`);
+      await pressControl('iCloud offline');
+      await pressControl('Return to the foreground');
+      await pressButtons(page, 'Moved to iCloud.');
+      await openBottomTab(page, 'Notes');
+      await getButton(page, /^Ferry,/).waitFor();
+      await prepare(page);
+    },
+  };
+}
+
+/** Leaves each later call of the volume's `method` pending. */
+function suspendVolumeCalls(page, method) {
+  return page.route(new RegExp(`method=${method}`), () => {});
+}
+
 /** Each scene has openPreview's `options`, and `prepare(page, app)` to reach its state. */
 export const SCENES = {
   notes_empty: {prepare: page => page.getByText('No notes yet').waitFor()},
@@ -78,6 +105,33 @@ export const SCENES = {
   rename_sheet: withSamples(page => chooseRowAction(page, 'Rename')),
   move_sheet: withSamples(page => chooseRowAction(page, 'Move to folder')),
   delete_alert: withSamples(page => chooseRowAction(page, 'Delete')),
+  toast: withSamples(async page => {
+    await chooseRowAction(page, 'Move to folder');
+    await getOption(page, 'Co-writes').click();
+    await page.getByText('Moved to Co-writes').waitFor();
+  }),
+  swipe: withSamples(page => swipeRowLeft(page, /^Kettle on at Five,/)),
+  scan_error: {
+    async prepare(page) {
+      await page.route(/method=listDirectory/, route => route.abort());
+      await page.reload();
+      await getButton(page, 'Try again').waitFor();
+    },
+  },
+  undownloaded_note: withUndownloadedNote(() => {}),
+  offline_note: withUndownloadedNote(page => pressButtons(page, /^Ferry,/)),
+  offline_recording: withUndownloadedNote(page =>
+    pressButtons(page, /^Tide,/, 'Download'),
+  ),
+  directory_notes: withSamples(async page => {
+    await openBottomTab(page, 'Folders');
+    await pressButtons(page, /^Demos,/);
+  }),
+  directory_not_empty: withSamples(async page => {
+    await openBottomTab(page, 'Folders');
+    await getButton(page, /^Demos,/).click({button: 'right'});
+    await page.getByRole('menuitem', {name: 'Delete'}).click();
+  }),
   directories: withSamples(page => openBottomTab(page, 'Folders')),
   directories_empty: {prepare: page => openBottomTab(page, 'Folders')},
   new_note: {prepare: page => pressButtons(page, 'New note')},
@@ -95,6 +149,9 @@ export const SCENES = {
     await typeAtEnd(page, 'One more line');
     await page.getByRole('alert').first().waitFor();
   }),
+  remove_token_alert: inSong(page =>
+    chooseMenuItem(page, 'Recording options', 'Remove'),
+  ),
   read_mode: inSong(page => pressButtons(page, 'Read mode')),
   shopping_list: withSamples(page => pressButtons(page, /^Shopping,/)),
   link_sheet: inSong(async page => {
@@ -104,6 +161,12 @@ export const SCENES = {
     await page.keyboard.press('Enter');
   }),
   recording_sheet: inSong(page => startRecording(page, 3)),
+  unsaved_recording: inSong(async page => {
+    await startRecording(page, 1);
+    await page.route(/method=rename/, route => route.abort());
+    await pressButtons(page, 'Stop');
+    await getButton(page, 'Share file').waitFor();
+  }),
   microphone_sheet: inSong(page => pressButtons(page, 'Record'), {
     query: '?microphone=blocked',
   }),
@@ -113,6 +176,11 @@ export const SCENES = {
   share_picker: inSong(page =>
     chooseMenuItem(page, 'Share', 'Recording or tab'),
   ),
+  share_progress: inSong(async page => {
+    await suspendVolumeCalls(page, 'appendFile');
+    await chooseMenuItem(page, 'Share', 'Zip with media');
+    await page.getByRole('dialog').waitFor();
+  }),
   player_bar: inSong(page =>
     pressButtons(page, 'Loop', 'Play Verse melody', 'Back'),
   ),
@@ -121,17 +189,32 @@ export const SCENES = {
     pressButtons(page, 'Insert tab', 'Digit 2', 'Digit 5'),
   ),
   tuning_sheet: inTabEditor(page => pressButtons(page, /^Tuning/)),
+  custom_tuning: inTabEditor(page => pressButtons(page, /^Tuning/, /^Custom/)),
+  tempo_error: inTabEditor(page => page.getByLabel(/^Tempo/).fill('400')),
   settings: inSettings(() => {}),
   quality_sheet: inSettings(page => pressButtons(page, /^Recording quality/)),
   orphan_media: inSettings(page => pressButtons(page, /^Unused recordings/)),
+  orphan_media_empty: {
+    async prepare(page) {
+      await openBottomTab(page, 'Settings');
+      await pressButtons(page, /^Unused recordings/);
+    },
+  },
+  note_picker: inSettings(async page => {
+    await pressButtons(page, /^Unused recordings/);
+    await chooseMenuItem(page, 'Tab options', 'Add to a note');
+  }),
+  move_progress: inSettings(async page => {
+    await getOption(page, 'iCloud').click();
+    await suspendVolumeCalls(page, '(rename|copyFile)');
+    await pressButtons(page, 'Move files');
+  }, ON_ICLOUD),
   icloud_alert: inSettings(
-    page => page.getByRole('radio', {name: 'iCloud'}).click(),
+    page => getOption(page, 'iCloud').click(),
     ON_ICLOUD,
   ),
   icloud_lost: inSettings(async (page, app) => {
-    await page.getByRole('radio', {name: 'iCloud'}).click();
-    await pressButtons(page, 'Move files');
-    await page.getByText('Moved to iCloud.').waitFor();
+    await moveToICloud(page);
     await app.pressControl('iCloud available');
     await page.getByRole('alert').last().waitFor();
   }, ON_ICLOUD),

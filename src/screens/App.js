@@ -6,6 +6,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import {BannerAnnouncer} from '../components/messages/banner_list';
 import {Toast} from '../components/messages/toast';
 import {ServicesContext} from '../components/services_context';
 import {PALETTES} from '../theme/colors';
@@ -32,6 +33,7 @@ export const App = observer(function App({services}) {
                 {isLoaded && <RootStack />}
               </ErrorBoundary>
               <Toast />
+              <BannerAnnouncer />
             </ColorSchemeContext.Provider>
           </ServicesContext.Provider>
         </KeyboardProvider>

@@ -27,5 +27,16 @@ export const TEXT_STYLES = {
   previewFret: defineStyle(mono, '600', 13, 16),
 };
 
-/** The largest font scale for text inside a bar or control of fixed height. */
-export const MAX_COMPACT_FONT_SCALE = 1.3;
+const MAX_COMPACT_FONT_SCALE = 1.3;
+const MAX_NOTE_TITLE_FONT_SCALE = 1.5;
+
+/**
+ * Returns the maxFontSizeMultiplier of a TEXT_STYLES `variant`, or undefined
+ * for no limit. `isCompact` text is inside a bar or control of fixed height.
+ */
+export function getMaxFontScale(variant, isCompact) {
+  if (isCompact) {
+    return MAX_COMPACT_FONT_SCALE;
+  }
+  return variant === 'noteTitle' ? MAX_NOTE_TITLE_FONT_SCALE : undefined;
+}

@@ -1,26 +1,29 @@
 import assert from 'node:assert/strict';
-import {readFileSync} from 'node:fs';
-import path from 'node:path';
 import {describe, test} from 'node:test';
-import {chooseMenuItem, getButton} from './support/actions.mjs';
-import {openApp, waitUntil} from './support/harness.mjs';
+import {
+  chooseMenuItem,
+  getButton,
+  openNote,
+  pressButtons,
+  readElapsedSeconds,
+  startRecording,
+  waitForCaret,
+  waitForElapsedSeconds,
+} from './support/actions.mjs';
+import {openApp} from './support/harness.mjs';
 import {createOutputCapture} from './support/output_capture.mjs';
+import {TONE_ID, TONE_MEDIA} from './support/tone.mjs';
+import {waitUntil} from './support/wait_until.mjs';
 
-const RECORDING_ID = '7c9e6679-7425-40de-944b-e07fc1f90ae7';
 const TONE_FRAME_COUNT = 36000;
 const TONE_FILES = {
-  'song.md': `line one\n{{audio:${RECORDING_ID}}}\n`,
-  [`media/${RECORDING_ID}.m4a`]: readFileSync(
-    path.join(import.meta.dirname, '../fixtures/audio/tone_aac.m4a'),
-  ),
+  'song.md': `line one\n{{audio:${TONE_ID}}}\n`,
+  ...TONE_MEDIA,
 };
 
-// Without animations, a sheet never moves under the pointer.
-const NO_ANIMATION = {reducedMotion: 'reduce'};
-
 async function openSong(testContext, options) {
-  const app = await openApp(testContext, {...NO_ANIMATION, ...options});
-  await app.page.getByRole('button', {name: /^song/}).click();
+  const app = await openApp(testContext, options);
+  await openNote(app.page, 'song');
   return app;
 }
 
@@ -30,19 +33,8 @@ async function focusFirstLine(page) {
     .locator('[contenteditable]')
     .first();
   await input.getByText('line one').click();
+  await waitForCaret(page);
   await page.keyboard.press('End');
-}
-
-async function readElapsedSeconds(page) {
-  const text = await page.getByRole('timer').textContent();
-  const [minutes, seconds] = text.split(':').map(Number);
-  return minutes * 60 + seconds;
-}
-
-function waitForElapsedSeconds(page, seconds) {
-  return waitUntil(async () =>
-    assert.ok((await readElapsedSeconds(page)) >= seconds),
-  );
 }
 
 /** Runs in the page. Compares each captured repeat with the first one. */
@@ -86,9 +78,8 @@ describe('audio', {concurrency: 2}, () => {
     });
     await focusFirstLine(page);
 
-    await getButton(page, 'Record').click();
-    await waitForElapsedSeconds(page, 5);
-    await getButton(page, 'Stop').click();
+    await startRecording(page, 5);
+    await pressButtons(page, 'Stop');
 
     const [, id] = await waitUntil(() => {
       const match = documents
@@ -115,7 +106,7 @@ describe('audio', {concurrency: 2}, () => {
       query: '?microphone=blocked',
     });
 
-    await getButton(page, 'Record').click();
+    await pressButtons(page, 'Record');
 
     await page.getByText('Riffleaf needs the microphone').waitFor();
     await getButton(page, 'Open Settings').waitFor();
@@ -127,8 +118,8 @@ describe('audio', {concurrency: 2}, () => {
     const {page, documents} = await openSong(testContext, {files: TONE_FILES});
     await captureOutput(page);
 
-    await getButton(page, 'Loop').click();
-    await getButton(page, 'Play Recording').click();
+    await pressButtons(page, 'Loop');
+    await pressButtons(page, 'Play Recording');
     await focusFirstLine(page);
     await page.keyboard.type(' and a second half', {delay: 80});
 
@@ -161,13 +152,13 @@ describe('audio', {concurrency: 2}, () => {
 
     await waitUntil(() => {
       const metadata = JSON.parse(
-        documents.readText(`media/${RECORDING_ID}.audio.json`),
+        documents.readText(`media/${TONE_ID}.audio.json`),
       );
       assert.deepEqual([metadata.loopStartMs, metadata.loopEndMs], [550, null]);
     });
     await getButton(page.getByRole('dialog'), 'Play Recording').click();
-    await getButton(page, 'Done').click();
-    await getButton(page, 'Back').click();
+    await pressButtons(page, 'Done');
+    await pressButtons(page, 'Back');
     await getButton(
       page.getByRole('toolbar', {name: 'Player'}),
       'Pause Recording',
@@ -175,8 +166,8 @@ describe('audio', {concurrency: 2}, () => {
   });
 
   test('a backdrop tap and a swipe do not end a recording', async testContext => {
-    const {page} = await openApp(testContext, NO_ANIMATION);
-    await getButton(page, 'Record an idea').click();
+    const {page} = await openApp(testContext);
+    await pressButtons(page, 'Record an idea');
     await page.getByRole('timer').hover();
 
     await page.mouse.down();
@@ -185,12 +176,12 @@ describe('audio', {concurrency: 2}, () => {
     await page.mouse.click(195, 200);
 
     await waitForElapsedSeconds(page, (await readElapsedSeconds(page)) + 1);
-    await getButton(page, 'Stop').click();
+    await pressButtons(page, 'Stop');
     await getButton(page, 'Play Recording').waitFor();
   });
 
   test('a new recording plays', async testContext => {
-    const {page} = await openApp(testContext, NO_ANIMATION);
+    const {page} = await openApp(testContext);
     await page.evaluate(() => {
       const {prototype} = window.HTMLMediaElement;
       const {play} = prototype;
@@ -199,11 +190,11 @@ describe('audio', {concurrency: 2}, () => {
         return play.call(this);
       };
     });
-    await getButton(page, 'Record an idea').click();
+    await pressButtons(page, 'Record an idea');
     await waitForElapsedSeconds(page, 1);
-    await getButton(page, 'Stop').click();
+    await pressButtons(page, 'Stop');
 
-    await getButton(page, 'Play Recording').click();
+    await pressButtons(page, 'Play Recording');
 
     await waitUntil(async () =>
       assert.ok(

@@ -1,13 +1,18 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {openApp, waitUntil} from './support/harness.mjs';
+import {
+  getButton,
+  getOption,
+  loadSampleNotes,
+  openBottomTab,
+  pressButtons,
+  swipeRowLeft,
+} from './support/actions.mjs';
+import {openApp} from './support/harness.mjs';
+import {waitUntil} from './support/wait_until.mjs';
 
 const DARK_BACKGROUNDS = ['rgb(21, 26, 34)', 'rgb(31, 38, 49)'];
 const DARK_TEXT = 'rgb(237, 239, 242)';
-
-function getButton(page, name) {
-  return page.getByRole('button', {name});
-}
 
 /** Waits until the text of `locator` is light, on a dark background. */
 function waitUntilDark(locator) {
@@ -28,71 +33,61 @@ function waitUntilDark(locator) {
   });
 }
 
-async function loadSamples({page, pressControl}) {
-  await page.getByText('No notes yet').waitFor();
-  await pressControl('Load sample notes');
-  await getButton(page, /^Kettle on at Five,/).waitFor();
-}
-
-test('acceptance 1: a fresh install shows the empty state and has no files', async t => {
-  const {page, documents} = await openApp(t);
+test('acceptance 1: a fresh install shows the empty state and has no files', async testContext => {
+  const {page, documents} = await openApp(testContext);
 
   await page.getByText('No notes yet. Tap + to start writing.').waitFor();
 
   assert.deepEqual(documents.listPaths(), []);
 });
 
-test('acceptance 12: every screen follows the system into dark mode', async t => {
-  const app = await openApp(t, {colorScheme: 'light'});
+test('acceptance 12: every screen follows the system into dark mode', async testContext => {
+  const app = await openApp(testContext, {colorScheme: 'light'});
   const {page} = app;
   const getHeading = name => page.getByRole('heading', {name, exact: true});
-  await loadSamples(app);
+  await loadSampleNotes(app);
 
   await page.emulateMedia({colorScheme: 'dark'});
 
   await waitUntilDark(getHeading('Notes'));
-  await getButton(page, /^Kettle on at Five,/).click();
+  await pressButtons(page, /^Kettle on at Five,/);
   await waitUntilDark(page.getByText('I was never good at quiet'));
-  await getButton(page, 'Back').click();
+  await pressButtons(page, 'Back');
   for (const name of ['Folders', 'Settings']) {
-    await page.getByRole('tab', {name}).click();
+    await openBottomTab(page, name);
     await waitUntilDark(getHeading(name));
   }
-  await getButton(page, /^Unused recordings and tabs/).click();
+  await pressButtons(page, /^Unused recordings and tabs/);
   await waitUntilDark(getHeading('Unused recordings and tabs'));
   await page.getByText('Blues ending').click();
   await waitUntilDark(page.getByRole('textbox', {name: /name/i}));
 });
 
-test('a swipe reveals Delete, which removes the file after a confirmation', async t => {
-  const {page, documents} = await openApp(t, {
+test('a swipe reveals Delete, which removes the file after a confirmation', async testContext => {
+  const {page, documents} = await openApp(testContext, {
     files: {'Ferry.md': 'one', 'Tide.md': 'two'},
   });
-  await getButton(page, /^Ferry,/).hover();
-  const {x, y, width, height} = await getButton(page, /^Ferry,/).boundingBox();
 
-  await page.mouse.down();
-  await page.mouse.move(x + width / 8, y + height / 2, {steps: 8});
-  await page.mouse.up();
-  await getButton(page, 'Delete').click();
+  await swipeRowLeft(page, /^Ferry,/);
+  await pressButtons(page, 'Delete');
   await getButton(page.getByRole('alertdialog'), 'Delete').click();
 
   await waitUntil(() => assert.deepEqual(documents.listPaths(), ['Tide.md']));
 });
 
-test('a long press moves a note, which search then finds in its folder', async t => {
-  const app = await openApp(t);
+test('a long press moves a note, which search then finds in its folder', async testContext => {
+  const app = await openApp(testContext);
   const {page, documents} = app;
-  await loadSamples(app);
+  await loadSampleNotes(app);
 
   await getButton(page, /^Harbour Lights,/).hover();
   await page.mouse.down();
   await page.getByRole('menu').waitFor();
   await page.mouse.up();
   await page.getByRole('menuitem', {name: 'Move to folder'}).click();
-  await page.getByRole('radio', {name: 'Co-writes'}).click();
-  await page.getByRole('tab', {name: 'Folders'}).click();
-  await getButton(page, 'Co-writes, 3 notes').click();
+  await getOption(page, 'Co-writes').click();
+  await openBottomTab(page, 'Folders');
+  await pressButtons(page, 'Co-writes, 3 notes');
   await page.getByLabel('Search notes').pressSequentially("don't cafe");
 
   await getButton(page, /^Harbour Lights, Don’t close the café/).waitFor();

@@ -1,27 +1,30 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {openApp, waitUntil} from './support/harness.mjs';
-
-const getOption = (page, name) => page.getByRole('radio', {name, exact: true});
-const getNoteRow = (page, title) =>
-  page.getByRole('button', {name: new RegExp(`^${title}`)});
-const pressButton = (page, name) =>
-  page.getByRole('button', {name, exact: true}).click();
-const openScreen = (page, name) => page.getByRole('tab', {name}).click();
+import {
+  getButton,
+  getOption,
+  moveToICloud,
+  openBottomTab,
+  openNote,
+  pressButtons,
+  typeAtEnd,
+  waitForLocation,
+} from './support/actions.mjs';
+import {openApp} from './support/harness.mjs';
+import {waitUntil} from './support/wait_until.mjs';
 
 async function openAppOnICloud(testContext, files) {
   const app = await openApp(testContext, {files, query: '?icloud=available'});
-  await openScreen(app.page, 'Settings');
-  await getOption(app.page, 'iCloud').click();
-  await pressButton(app.page, 'Move files');
-  await app.page.getByText('Moved to iCloud.').waitFor();
+  await moveToICloud(app.page);
   return app;
 }
 
-test('acceptance 11: signed out of iCloud, its option is disabled and storage stays local', async t => {
-  const {page, documents} = await openApp(t, {files: {'ferry.md': 'line one'}});
+test('acceptance 11: signed out of iCloud, its option is disabled and storage stays local', async testContext => {
+  const {page, documents} = await openApp(testContext, {
+    files: {'ferry.md': 'line one'},
+  });
 
-  await openScreen(page, 'Settings');
+  await openBottomTab(page, 'Settings');
   await getOption(page, 'iCloud').click({force: true});
 
   assert.equal(await getOption(page, 'iCloud').isDisabled(), true);
@@ -29,49 +32,54 @@ test('acceptance 11: signed out of iCloud, its option is disabled and storage st
   assert.deepEqual(documents.listPaths(), ['ferry.md']);
 });
 
-test('moves the files to iCloud and back', async t => {
-  const {page, documents, iCloud} = await openAppOnICloud(t, {
+test('moves the files to iCloud and back', async testContext => {
+  const {page, documents, iCloud} = await openAppOnICloud(testContext, {
     'Demos/ferry.md': 'line one',
   });
   assert.deepEqual(iCloud.listPaths(), ['Demos/ferry.md']);
 
   await getOption(page, 'This iPhone').click();
-  await pressButton(page, 'Move files');
+  await pressButtons(page, 'Move files');
 
-  await page.getByText('Moved to this iPhone.').waitFor();
+  await waitForLocation(page, 'This iPhone');
   assert.equal(documents.readText('Demos/ferry.md'), 'line one');
   assert.deepEqual(iCloud.listPaths(), []);
 });
 
-test('offers to move a note that was written while iCloud was unavailable', async t => {
-  const {page, documents, iCloud, pressControl} = await openAppOnICloud(t, {
-    'ferry.md': 'line one',
-  });
-  await openScreen(page, 'Notes');
+test('offers to move a note that was written while iCloud was unavailable', async testContext => {
+  const {page, documents, iCloud, pressControl} = await openAppOnICloud(
+    testContext,
+    {
+      'ferry.md': 'line one',
+    },
+  );
+  await openBottomTab(page, 'Notes');
   await pressControl('iCloud available');
   await page.getByRole('alert').getByText('iCloud isn’t available').waitFor();
   documents.write('harbour.md', 'line two');
 
   await pressControl('iCloud available');
-  await pressButton(page, 'Move to iCloud');
+  await pressButtons(page, 'Move to iCloud');
 
-  await getNoteRow(page, 'ferry').waitFor();
+  await getButton(page, /^ferry,/).waitFor();
   await waitUntil(() =>
     assert.deepEqual(iCloud.listPaths(), ['ferry.md', 'harbour.md']),
   );
 });
 
-test('opens an undownloaded note once the phone is online again', async t => {
-  const {page, iCloud, pressControl} = await openAppOnICloud(t, {'a.md': 'a'});
+test('opens an undownloaded note once the phone is online again', async testContext => {
+  const {page, iCloud, pressControl} = await openAppOnICloud(testContext, {
+    'a.md': 'a',
+  });
   iCloud.write('.ferry.md.icloud', 'Salt on the window');
   await pressControl('Return to the foreground');
   await pressControl('iCloud offline');
-  await openScreen(page, 'Notes');
-  await getNoteRow(page, 'ferry').click();
+  await openBottomTab(page, 'Notes');
+  await openNote(page, 'ferry');
   await page.getByText('Check your connection').waitFor();
 
   await pressControl('iCloud offline');
-  await pressButton(page, 'Try again');
+  await pressButtons(page, 'Try again');
 
   await waitUntil(async () =>
     assert.match(
@@ -81,14 +89,13 @@ test('opens an undownloaded note once the phone is online again', async t => {
   );
 });
 
-test('saves the open note locally when iCloud is lost', async t => {
-  const {page, documents, pressControl} = await openAppOnICloud(t, {
+test('saves the open note locally when iCloud is lost', async testContext => {
+  const {page, documents, pressControl} = await openAppOnICloud(testContext, {
     'ferry.md': 'line one',
   });
-  await openScreen(page, 'Notes');
-  await getNoteRow(page, 'ferry').click();
-  await page.getByLabel('Note text').locator('[contenteditable]').click();
-  await page.keyboard.press('End');
+  await openBottomTab(page, 'Notes');
+  await openNote(page, 'ferry');
+  await typeAtEnd(page, '');
 
   await pressControl('iCloud available');
   await page.keyboard.type(' and two');

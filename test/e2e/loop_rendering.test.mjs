@@ -4,13 +4,7 @@ import path from 'node:path';
 import {after, test} from 'node:test';
 import {launchBrowser} from './support/browser.mjs';
 import {openModulePage} from './support/module_page.mjs';
-
-// A tone of 750 ms from ffmpeg's AAC encoder, laid out as Voice Memos does it:
-// 1,024 undeclared frames before it, padding after it, and 750 ms in 'mvhd'.
-const AAC_FIXTURE = path.join(
-  import.meta.dirname,
-  '../fixtures/audio/tone_aac.m4a',
-);
+import {TONE_PATH} from './support/tone.mjs';
 
 const browser = await launchBrowser();
 after(() => browser.close());
@@ -44,7 +38,7 @@ test('1,000 repeats have no inserted or dropped frame, and no click', async () =
 
 test('1,000 repeats of a whole AAC recording leave out its encoder padding', async () => {
   const result = await renderLoop({
-    fileBytes: [...readFileSync(AAC_FIXTURE)],
+    fileBytes: [...readFileSync(TONE_PATH)],
     delayFrameCount: 1024,
     region: {startMs: 0, endMs: 750},
     repeatCount: 1000,

@@ -14,8 +14,8 @@ function requestWrite(app, path, origin) {
   });
 }
 
-test('the volume rejects a request from another origin', async t => {
-  const app = await openApp(t);
+test('the volume rejects a request from another origin', async testContext => {
+  const app = await openApp(testContext);
 
   const response = await requestWrite(app, '/documents/a.md', 'null');
 
@@ -23,8 +23,8 @@ test('the volume rejects a request from another origin', async t => {
   assert.deepEqual(app.documents.listPaths(), []);
 });
 
-test('the volume rejects a path outside its subdirectories', async t => {
-  const app = await openApp(t);
+test('the volume rejects a path outside its subdirectories', async testContext => {
+  const app = await openApp(testContext);
 
   const response = await requestWrite(
     app,

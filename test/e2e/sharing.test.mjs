@@ -1,23 +1,25 @@
 import assert from 'node:assert/strict';
-import {readFileSync} from 'node:fs';
-import path from 'node:path';
 import {test} from 'node:test';
-import {chooseMenuItem, typeAtEnd} from './support/actions.mjs';
-import {openApp, waitUntil} from './support/harness.mjs';
+import {
+  chooseMenuItem,
+  getButton,
+  openBottomTab,
+  openNote,
+  pressButtons,
+  typeAtEnd,
+} from './support/actions.mjs';
+import {openApp} from './support/harness.mjs';
+import {TONE_ID, TONE_MEDIA, TONE_PATH} from './support/tone.mjs';
+import {waitUntil} from './support/wait_until.mjs';
 
-const RECORDING_ID = '7c9e6679-7425-40de-944b-e07fc1f90ae7';
-const AUDIO_FIXTURE_PATH = path.join(
-  import.meta.dirname,
-  '../fixtures/audio/tone_aac.m4a',
-);
 const SONG_FILES = {
-  'ferry.md': `---\ntitle: Ferry\n---\nSalt on the window\n{{audio:${RECORDING_ID}}}\n`,
-  [`media/${RECORDING_ID}.m4a`]: readFileSync(AUDIO_FIXTURE_PATH),
+  'ferry.md': `---\ntitle: Ferry\n---\nSalt on the window\n{{audio:${TONE_ID}}}\n`,
+  ...TONE_MEDIA,
 };
 
 async function openFerry(testContext, files) {
   const app = await openApp(testContext, {files});
-  await app.page.getByRole('button', {name: /^Ferry/}).click();
+  await openNote(app.page, 'Ferry');
   return app;
 }
 
@@ -50,14 +52,14 @@ test('a shared zip arrives byte for byte on another phone', async testContext =>
   await waitForSharedFile(sender, 'Ferry.zip');
   const {page, documents} = await openApp(testContext);
 
-  await page.getByText('Settings').click();
+  await openBottomTab(page, 'Settings');
   await pickFile(
     page,
-    () => page.getByRole('button', {name: 'Import a file'}).click(),
+    () => pressButtons(page, 'Import a file'),
     sender.shareSheet.resolve('Ferry.zip'),
   );
 
-  await page.getByRole('button', {name: 'Play Recording'}).waitFor();
+  await getButton(page, 'Play Recording').waitFor();
   assert.deepEqual(documents.listPaths(), Object.keys(SONG_FILES));
   for (const [filePath, content] of Object.entries(SONG_FILES)) {
     assert.deepEqual(documents.readBytes(filePath), Buffer.from(content));
@@ -82,7 +84,7 @@ test('a picked M4A file becomes a chip at the cursor', async testContext => {
   await pickFile(
     page,
     () => chooseMenuItem(page, 'More', /recording/i),
-    AUDIO_FIXTURE_PATH,
+    TONE_PATH,
   );
 
   await waitUntil(() =>

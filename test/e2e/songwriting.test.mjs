@@ -2,21 +2,19 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {
   chooseMenuItem,
+  createNote,
   getButton,
   loadSampleNotes,
   pressButtons,
   startRecording,
   typeAtEnd,
-  waitForCaret,
 } from './support/actions.mjs';
-import {openApp, waitUntil} from './support/harness.mjs';
+import {openApp} from './support/harness.mjs';
+import {waitUntil} from './support/wait_until.mjs';
 
-test('a verse with a recording and a tab is whole after a restart', async t => {
-  const {page, documents} = await openApp(t);
-  await pressButtons(page, 'New note');
-  await page.locator('[aria-label=Title]:focus').waitFor();
-  await page.keyboard.type('Ferry\n');
-  await waitForCaret(page);
+test('a verse with a recording and a tab is whole after a restart', async testContext => {
+  const {page, documents} = await openApp(testContext);
+  await createNote(page, 'Ferry');
   await page.keyboard.type('Salt on the window');
   await startRecording(page, 1);
   await pressButtons(page, 'Stop', 'Loop', /^Play /);
@@ -38,8 +36,8 @@ test('a verse with a recording and a tab is whole after a restart', async t => {
     .waitFor();
 });
 
-test('no request leaves the origin of the preview', async t => {
-  const app = await openApp(t);
+test('no request leaves the origin of the preview', async testContext => {
+  const app = await openApp(testContext);
   const {page, shareSheet, requestUrls, url} = app;
   await loadSampleNotes(app);
 

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {openApp, waitUntil} from './support/harness.mjs';
+import {pressButtons} from './support/actions.mjs';
+import {openApp} from './support/harness.mjs';
+import {waitUntil} from './support/wait_until.mjs';
 
 const TAB_ID = '7c9e6679-7425-40de-944b-e07fc1f90ae7';
 
@@ -20,10 +22,12 @@ function buildFiles(columnCount) {
   };
 }
 
-async function pressButtons(page, ...names) {
-  for (const name of names) {
-    await page.getByRole('button', {name, exact: true}).click();
-  }
+/** Polls in the page on every frame, so that it cannot miss a toast. */
+function waitForToast(page, text) {
+  return page.waitForFunction(
+    expectedText => window.document.body.textContent.includes(expectedText),
+    text,
+  );
 }
 
 async function openSavedTab(testContext, columnCount = 8) {
@@ -60,8 +64,10 @@ test('acceptance 8: fret 3 is saved and 25 is rejected', async testContext => {
 
   // A stopped clock keeps both digits within their timeout on a busy machine.
   await page.clock.setFixedTime(Date.now());
-  await pressButtons(page, 'Digit 2', 'Digit 5');
-  await page.getByText('Frets go from 0 to 24.').waitFor();
+  await Promise.all([
+    waitForToast(page, 'Frets go from 0 to 24.'),
+    pressButtons(page, 'Digit 2', 'Digit 5'),
+  ]);
   await pressButtons(page, 'Done');
 
   await waitUntil(() => {

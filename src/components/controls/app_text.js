@@ -1,6 +1,6 @@
 import {StyleSheet, Text} from 'react-native';
 import {useColors} from '../../theme/theme_context';
-import {MAX_COMPACT_FONT_SCALE, TEXT_STYLES} from '../../theme/typography';
+import {getMaxFontScale, TEXT_STYLES} from '../../theme/typography';
 
 /**
  * Text in a theme `variant` and `color`. `isCompact` caps the font scale, for
@@ -18,7 +18,7 @@ export function AppText({
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={getMaxFontScale(variant, isCompact)}
       style={[
         TEXT_STYLES[variant],
         {color: colors[color]},

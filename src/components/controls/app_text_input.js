@@ -1,11 +1,12 @@
 import {TextInput} from 'react-native';
 import {useColors, useThemeName} from '../../theme/theme_context';
-import {TEXT_STYLES} from '../../theme/typography';
+import {getMaxFontScale, TEXT_STYLES} from '../../theme/typography';
 
-/** A bare text input in a theme `variant`. */
+/** A bare text input in a theme `variant`. `isCompact` is as in AppText. */
 export function AppTextInput({
   label,
   variant = 'control',
+  isCompact,
   style,
   ...inputProps
 }) {
@@ -15,6 +16,7 @@ export function AppTextInput({
   return (
     <TextInput
       aria-label={label}
+      maxFontSizeMultiplier={getMaxFontScale(variant, isCompact)}
       keyboardAppearance={useThemeName()}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}

@@ -3,7 +3,6 @@ import Search from 'lucide-react-native/icons/search';
 import {View} from 'react-native';
 import {CARD_MARGIN, CARD_RADIUS, TOUCH_TARGET} from '../../theme/metrics';
 import {createStyleHook} from '../../theme/theme_context';
-import {MAX_COMPACT_FONT_SCALE} from '../../theme/typography';
 import {AppTextInput} from './app_text_input';
 import {Icon} from './icon';
 import {IconButton} from './icon_button';
@@ -20,7 +19,7 @@ export function SearchField({label, value, onChangeText}) {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        isCompact
         style={styles.input}
       />
       <View style={styles.icon}>

@@ -3,6 +3,7 @@ import {CARD_RADIUS} from '../../theme/metrics';
 import {createStyleHook} from '../../theme/theme_context';
 import {AppText} from './app_text';
 import {AppTextInput} from './app_text_input';
+import {FieldError} from './field_error';
 
 /** A form field with its label above and its error below. */
 export function TextField({label, errorMessage, ...inputProps}) {
@@ -17,11 +18,7 @@ export function TextField({label, errorMessage, ...inputProps}) {
         style={[styles.input, errorMessage && styles.invalid]}
         {...inputProps}
       />
-      {errorMessage ? (
-        <AppText variant="secondary" color="danger" role="alert">
-          {errorMessage}
-        </AppText>
-      ) : null}
+      {errorMessage ? <FieldError message={errorMessage} /> : null}
     </View>
   );
 }
@@ -30,6 +27,7 @@ const useStyles = createStyleHook(colors => ({
   field: {gap: 6},
   input: {
     minHeight: 48,
+    paddingVertical: 10,
     paddingHorizontal: 14,
     borderRadius: CARD_RADIUS,
     borderWidth: 1,

@@ -1,11 +1,23 @@
 import {Pressable, StyleSheet} from 'react-native';
 import {DISABLED_OPACITY} from '../../theme/metrics';
 
-/** The base of every control: a labelled target that shows when it is pressed. */
+function getLongPressProps({label, onPress}) {
+  return {
+    onLongPress: onPress,
+    accessibilityActions: [{name: label, label}],
+    onAccessibilityAction: onPress,
+  };
+}
+
+/**
+ * The base of every control: a labelled target that shows when it is pressed.
+ * `longPressAction`, {label, onPress}, is also offered to screen readers.
+ */
 export function Touchable({
   label,
   role = 'button',
   isDisabled,
+  longPressAction,
   style,
   ...pressableProps
 }) {
@@ -19,6 +31,7 @@ export function Touchable({
         pressed && styles.pressed,
         isDisabled && styles.disabled,
       ]}
+      {...(longPressAction && getLongPressProps(longPressAction))}
       {...pressableProps}
     />
   );

@@ -64,12 +64,20 @@ function ChecklistItem({line, onToggle, onOpenUrl}) {
       />
     </>
   );
+  // A screen reader does not enter the row, so its links are its actions.
+  const linkActions = linkBareUrls(runs)
+    .filter(run => run.url)
+    .map(run => ({name: run.url, label: `Open ${run.text}`}));
   return onToggle ? (
     <Touchable
       role="checkbox"
       label={text}
       aria-checked={isChecked}
       onPress={onToggle}
+      accessibilityActions={linkActions}
+      onAccessibilityAction={({nativeEvent}) =>
+        onOpenUrl(nativeEvent.actionName)
+      }
       style={[styles.row, styles.toggleRow]}>
       {content}
     </Touchable>

@@ -26,7 +26,10 @@ const TitleInput = observer(function TitleInput({editor, shouldFocus}) {
   return (
     <View>
       {/* The field takes its height from this invisible copy of its text. */}
-      <AppText variant="noteTitle" aria-hidden style={styles.sizer}>
+      <AppText
+        variant="noteTitle"
+        aria-hidden
+        style={[styles.title, styles.sizer]}>
         {`${noteDocument.title}\u200b`}
       </AppText>
       <AppTextInput
@@ -44,7 +47,7 @@ const TitleInput = observer(function TitleInput({editor, shouldFocus}) {
         onSubmitEditing={() => editor.text.focusStart()}
         onFocus={() => editor.caret.handleFocus(null)}
         onBlur={() => noteDocument.commitTitle()}
-        style={styles.input}
+        style={[styles.input, styles.title]}
       />
     </View>
   );
@@ -61,7 +64,7 @@ export const TitleField = observer(function TitleField({editor, shouldFocus}) {
   return (
     <View style={styles.field}>
       {editor.isReadMode ? (
-        <AppText variant="noteTitle" role="heading">
+        <AppText variant="noteTitle" role="heading" style={styles.title}>
           {note.title}
         </AppText>
       ) : (
@@ -78,7 +81,9 @@ export const TitleField = observer(function TitleField({editor, shouldFocus}) {
 });
 
 const styles = StyleSheet.create({
-  field: {paddingHorizontal: TEXT_MARGIN, gap: 2},
+  field: {paddingHorizontal: TEXT_MARGIN},
+  // One line with this padding is a 44 pt target.
+  title: {paddingTop: 8, paddingBottom: 2},
   sizer: {opacity: 0},
   input: {
     ...StyleSheet.absoluteFill,

@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {StyleSheet, View} from 'react-native';
+import {CARD_MARGIN} from '../../theme/metrics';
 import {createStyleHook} from '../../theme/theme_context';
 import {AppText} from '../controls/app_text';
 import {Icon} from '../controls/icon';
@@ -32,7 +33,10 @@ export function ListRow({
       aria-checked={isChecked}
       style={[
         styles.row,
-        {marginLeft: 16 + Math.min(depth, MAX_INDENT_DEPTH) * INDENT_WIDTH},
+        {
+          marginLeft:
+            CARD_MARGIN + Math.min(depth, MAX_INDENT_DEPTH) * INDENT_WIDTH,
+        },
         !isFirst && styles.separator,
       ]}
       {...touchableProps}>

@@ -9,6 +9,7 @@ import {Button} from '../controls/button';
 import {Icon} from '../controls/icon';
 import {IconButton} from '../controls/icon_button';
 import {useServices} from '../services_context';
+import {useAnnouncement} from './use_announcement';
 
 /** A notice that stays on screen. An action is {label, onPress}. */
 export function Banner({text, actions = [], onDismiss}) {
@@ -52,6 +53,13 @@ export const BannerList = observer(function BannerList() {
       }
     />
   ));
+});
+
+/** Speaks the newest banner. It is mounted once, while BannerList is on every screen. */
+export const BannerAnnouncer = observer(function BannerAnnouncer() {
+  const {banners} = useServices().messageStore;
+  useAnnouncement([...banners.values()].at(-1)?.text);
+  return null;
 });
 
 const useStyles = createStyleHook(colors => ({

@@ -1,17 +1,21 @@
+import X from 'lucide-react-native/icons/x';
 import {observer} from 'mobx-react';
 import {useEffect} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {AccessibilityInfo} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {CARD_MARGIN, CARD_RADIUS} from '../../theme/metrics';
 import {createStyleHook} from '../../theme/theme_context';
 import {AppText} from '../controls/app_text';
+import {Icon} from '../controls/icon';
+import {Touchable} from '../controls/touchable';
 import {useServices} from '../services_context';
 
 const BASE_DURATION_MS = 2500;
 const DURATION_PER_CHARACTER_MS = 50;
-const TOP_MARGIN = 6;
 
-/** The current toast. It is over the header, clear of banners, sheets and the keyboard. */
+/**
+ * The current toast, which a tap dismisses. It covers the whole header, the one
+ * area that is clear of banners, sheets and the keyboard.
+ */
 export const Toast = observer(function Toast() {
   const {messageStore} = useServices();
   const {toast} = messageStore;
@@ -32,30 +36,35 @@ export const Toast = observer(function Toast() {
 
   return (
     toast && (
-      <View style={[styles.container, {top: insets.top + TOP_MARGIN}]}>
-        <View style={styles.toast}>
-          <AppText variant="secondary" color="background" isStrong>
-            {toast.text}
-          </AppText>
-        </View>
-      </View>
+      <Touchable
+        label={toast.text}
+        accessibilityHint="Dismisses this message"
+        onPress={() => messageStore.dismissToast()}
+        style={[styles.toast, {top: insets.top}]}>
+        <AppText color="background" isStrong isCompact style={styles.text}>
+          {toast.text}
+        </AppText>
+        <Icon icon={X} color="background" size={18} />
+      </Touchable>
     )
   );
 });
 
 const useStyles = createStyleHook(colors => ({
-  container: {
-    position: 'absolute',
-    left: CARD_MARGIN,
-    right: CARD_MARGIN,
-    zIndex: 2,
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
   toast: {
+    position: 'absolute',
+    left: 8,
+    right: 8,
+    zIndex: 2,
+    minHeight: 56,
     paddingVertical: 10,
     paddingHorizontal: 16,
-    borderRadius: CARD_RADIUS,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    borderRadius: 16,
     backgroundColor: colors.text,
+    boxShadow: '0 4px 16px rgba(0, 0, 0, 0.2)',
   },
+  text: {flex: 1},
 }));

@@ -3,12 +3,12 @@ import {splitAtMatches} from '../../formats/search/excerpt';
 import {createStyleHook} from '../../theme/theme_context';
 import {AppText} from '../controls/app_text';
 
-/** One line of `text`, with the occurrences of the search `terms` marked. */
+/** Shows `text`, with the occurrences of the search `terms` marked. */
 export function HighlightedText({text, terms, ...textProps}) {
   const styles = useStyles();
   const segments = splitAtMatches(text, terms);
   return (
-    <AppText numberOfLines={1} {...textProps}>
+    <AppText {...textProps}>
       {segments.map((segment, index) =>
         segment.isMatch ? (
           <Text key={index} style={styles.match}>

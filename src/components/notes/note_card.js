@@ -21,7 +21,7 @@ const MediaCount = memo(function MediaCount({icon, count}) {
     count > 0 && (
       <View style={styles.badge}>
         <Icon icon={icon} color="accent" size={15} />
-        <AppText variant="caption" color="accent" isStrong isTabular>
+        <AppText variant="caption" color="accent" isStrong isTabular isCompact>
           {count}
         </AppText>
       </View>
@@ -96,10 +96,11 @@ export const NoteCard = observer(function NoteCard({note, ...touchableProps}) {
   return (
     <Card>
       <Touchable label={label} style={styles.content} {...touchableProps}>
-        <View style={styles.line}>
+        <View style={styles.titleLine}>
           <HighlightedText
             variant="rowTitle"
             text={note.title}
+            numberOfLines={2}
             terms={terms}
             style={styles.text}
           />
@@ -112,6 +113,8 @@ export const NoteCard = observer(function NoteCard({note, ...touchableProps}) {
             variant="secondary"
             color="textSecondary"
             text={previewLine}
+            // In large type the match starts on the second line.
+            numberOfLines={terms.length > 0 ? 2 : 1}
             terms={terms}
             style={styles.text}
           />
@@ -131,6 +134,7 @@ export const NoteCard = observer(function NoteCard({note, ...touchableProps}) {
 
 const styles = StyleSheet.create({
   content: {paddingHorizontal: 16, paddingVertical: 11},
+  titleLine: {flexDirection: 'row', alignItems: 'baseline', gap: 10},
   line: {flexDirection: 'row', alignItems: 'center', gap: 10},
   text: {flex: 1},
   badge: {flexDirection: 'row', alignItems: 'center', gap: 3},

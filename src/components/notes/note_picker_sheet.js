@@ -7,10 +7,10 @@ import {extractTerms} from '../../formats/search/folding';
 import {TEXT_MARGIN} from '../../theme/metrics';
 import {formatEditedAt} from '../../utils/dates';
 import {AppText} from '../controls/app_text';
-import {Button} from '../controls/button';
 import {SearchField} from '../controls/search_field';
 import {ListRow} from '../layout/list_row';
 import {useServices} from '../services_context';
+import {ROW_INSET} from '../sheets/list_sheet';
 import {SheetHeader} from '../sheets/sheet_header';
 
 /** Closes with {note}, where `note` is null if the user asks for a new one. */
@@ -29,9 +29,7 @@ export const NotePickerSheet = observer(function NotePickerSheet({onClose}) {
 
   return (
     <>
-      <SheetHeader title="Add to a note">
-        <Button label="Cancel" variant="quiet" onPress={() => onClose()} />
-      </SheetHeader>
+      <SheetHeader title="Add to a note" onCancel={onClose} />
       <SearchField label="Search notes" value={query} onChangeText={setQuery} />
       <FlatList
         data={searchStore.filterNotes(noteStore.notes, terms)}
@@ -61,6 +59,6 @@ export const NotePickerSheet = observer(function NotePickerSheet({onClose}) {
 
 const styles = StyleSheet.create({
   // A fixed height keeps the search field still while the results change.
-  list: {height: 360, flexGrow: 0, flexShrink: 1, margin: 4},
+  list: {height: 360, flexGrow: 0, flexShrink: 1, margin: ROW_INSET},
   message: {padding: TEXT_MARGIN, textAlign: 'center'},
 });

@@ -13,7 +13,7 @@ export function ScanErrorState() {
       message="Nothing was changed or deleted.">
       <Button
         label="Try again"
-        variant="secondary"
+        variant="primary"
         onPress={() => noteStore.rescan()}
       />
     </EmptyState>

@@ -27,7 +27,10 @@ export function LoopMarkerField({
       iconSize={18}
       color="text"
       onPress={() => onStep(sign * STEP_MS)}
-      onLongPress={() => onStep(sign * LONG_PRESS_STEP_MS)}
+      longPressAction={{
+        label: `One second ${direction}`,
+        onPress: () => onStep(sign * LONG_PRESS_STEP_MS),
+      }}
     />
   );
   return (

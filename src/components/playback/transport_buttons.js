@@ -43,7 +43,9 @@ export const LoopButton = observer(function LoopButton({
       label="Loop"
       aria-selected={isLoopEnabled}
       onPress={() => playbackStore.toggleLoop(recording)}
-      onLongPress={onLongPress}
+      longPressAction={
+        onLongPress && {label: 'Loop start and end', onPress: onLongPress}
+      }
       style={[styles.centered, styles.target]}>
       <View
         style={[

@@ -1,7 +1,5 @@
-import {StyleSheet, View} from 'react-native';
-import {Button} from '../controls/button';
 import {ListRow} from '../layout/list_row';
-import {SheetHeader} from '../sheets/sheet_header';
+import {ListSheet} from '../sheets/list_sheet';
 
 export const RECORDING_QUALITY_OPTIONS = {
   standard: {
@@ -14,25 +12,21 @@ export const RECORDING_QUALITY_OPTIONS = {
 /** Closes with the chosen key of RECORDING_QUALITY_OPTIONS. */
 export function RecordingQualitySheet({currentQuality, onClose}) {
   return (
-    <>
-      <SheetHeader title="Recording quality" subtitle="For new recordings">
-        <Button label="Cancel" variant="quiet" onPress={() => onClose()} />
-      </SheetHeader>
-      <View role="radiogroup" style={styles.rows}>
-        {Object.entries(RECORDING_QUALITY_OPTIONS).map(
-          ([quality, option], index) => (
-            <ListRow
-              key={quality}
-              {...option}
-              isFirst={index === 0}
-              isChecked={quality === currentQuality}
-              onPress={() => onClose(quality)}
-            />
-          ),
-        )}
-      </View>
-    </>
+    <ListSheet
+      title="Recording quality"
+      subtitle="For new recordings"
+      onCancel={onClose}>
+      {Object.entries(RECORDING_QUALITY_OPTIONS).map(
+        ([quality, option], index) => (
+          <ListRow
+            key={quality}
+            {...option}
+            isFirst={index === 0}
+            isChecked={quality === currentQuality}
+            onPress={() => onClose(quality)}
+          />
+        ),
+      )}
+    </ListSheet>
   );
 }
-
-const styles = StyleSheet.create({rows: {padding: 4}});

@@ -1,11 +1,9 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import FileMusic from 'lucide-react-native/icons/file-music';
 import Guitar from 'lucide-react-native/icons/guitar';
-import {ScrollView} from 'react-native-actions-sheet';
 import {formatLength} from '../../utils/duration';
-import {Button} from '../controls/button';
 import {ListRow} from '../layout/list_row';
-import {SheetHeader} from '../sheets/sheet_header';
+import {ListSheet} from '../sheets/list_sheet';
 
 function getRows({token, name, durationMs, problem}) {
   if (token.type === 'audio') {
@@ -24,23 +22,18 @@ function getRows({token, name, durationMs, problem}) {
 /** Lists `mediaItems`, and closes with the chosen {token, format}. */
 export function MediaPickerSheet({mediaItems, onClose}) {
   return (
-    <>
-      <SheetHeader title="Recording or tab">
-        <Button label="Cancel" variant="quiet" onPress={() => onClose()} />
-      </SheetHeader>
-      <ScrollView>
-        {mediaItems.flatMap((item, itemIndex) =>
-          getRows(item).map(({format, ...row}, rowIndex) => (
-            <ListRow
-              key={`${itemIndex}.${format}`}
-              {...row}
-              isFirst={itemIndex === 0 && rowIndex === 0}
-              isDisabled={format === 'text' ? !item.tab : !item.isAvailable}
-              onPress={() => onClose({token: item.token, format})}
-            />
-          )),
-        )}
-      </ScrollView>
-    </>
+    <ListSheet title="Recording or tab" onCancel={onClose}>
+      {mediaItems.flatMap((item, itemIndex) =>
+        getRows(item).map(({format, ...row}, rowIndex) => (
+          <ListRow
+            key={`${itemIndex}.${format}`}
+            {...row}
+            isFirst={itemIndex === 0 && rowIndex === 0}
+            isDisabled={format === 'text' ? !item.tab : !item.isAvailable}
+            onPress={() => onClose({token: item.token, format})}
+          />
+        )),
+      )}
+    </ListSheet>
   );
 }

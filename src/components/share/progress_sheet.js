@@ -28,6 +28,7 @@ export const ProgressSheet = observer(function ProgressSheet({
       <SheetHeader title={title}>
         <Button
           label="Cancel"
+          variant="quiet"
           isDisabled={!task.isCancelable || task.isCanceled}
           onPress={() => task.cancel()}
         />

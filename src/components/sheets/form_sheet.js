@@ -15,8 +15,7 @@ export function FormSheet({
 }) {
   return (
     <>
-      <SheetHeader title={title}>
-        <Button label="Cancel" variant="quiet" onPress={() => onCancel()} />
+      <SheetHeader title={title} onCancel={onCancel}>
         <Button
           label={submitLabel}
           isDisabled={isSubmitDisabled}

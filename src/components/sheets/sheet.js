@@ -3,6 +3,9 @@ import {StyleSheet, View} from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
 import {useReducedMotion} from 'react-native-reanimated';
 import {createStyleHook} from '../../theme/theme_context';
+import {useAndroidBack} from '../controls/use_android_back';
+
+const STATUS_BAR_GAP = 16;
 
 /**
  * A bottom sheet that opens when it mounts and closes when `isOpen` turns
@@ -21,6 +24,9 @@ export function Sheet({
   const styles = useStyles();
   const sheetRef = useRef(null);
 
+  // The library lets Back reach the navigator when it does not close the sheet.
+  useAndroidBack(!isDismissible);
+
   useEffect(() => {
     if (isOpen) {
       sheetRef.current.show();
@@ -30,7 +36,10 @@ export function Sheet({
   }, [isOpen]);
 
   return (
-    <View aria-modal style={styles.layer}>
+    <View
+      aria-modal
+      onAccessibilityEscape={() => isDismissible && sheetRef.current.hide()}
+      style={styles.layer}>
       <ActionSheet
         ref={sheetRef}
         isModal={false}
@@ -57,9 +66,10 @@ export function Sheet({
 }
 
 const useStyles = createStyleHook(colors => ({
-  layer: {...StyleSheet.absoluteFill, zIndex: 1},
+  // The library sizes a sheet to this layer less the top inset, whatever its
+  // maxHeight, and extends the backdrop above it.
+  layer: {...StyleSheet.absoluteFill, top: STATUS_BAR_GAP, zIndex: 1},
   container: {
-    maxHeight: '92%',
     borderTopLeftRadius: 24,
     borderTopRightRadius: 24,
     backgroundColor: colors.surface,

@@ -1,9 +1,10 @@
 import {StyleSheet, View} from 'react-native';
 import {TEXT_MARGIN} from '../../theme/metrics';
 import {AppText} from '../controls/app_text';
+import {Button} from '../controls/button';
 
-/** The title row of a sheet, with `children` as its buttons. */
-export function SheetHeader({title, subtitle, children}) {
+/** The title row of a sheet, with Cancel if it has `onCancel`, then `children`. */
+export function SheetHeader({title, subtitle, onCancel, children}) {
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
@@ -15,11 +16,18 @@ export function SheetHeader({title, subtitle, children}) {
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" color="textSecondary">
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={2}
+            isCompact>
             {subtitle}
           </AppText>
         ) : null}
       </View>
+      {onCancel && (
+        <Button label="Cancel" variant="quiet" onPress={() => onCancel()} />
+      )}
       {children}
     </View>
   );

@@ -1,5 +1,5 @@
 import {createContext, useCallback, useContext, useRef, useState} from 'react';
-import {BackHandler, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {KeyboardController} from 'react-native-keyboard-controller';
 import {createId} from '../../utils/ids';
 import {Sheet} from './sheet';
@@ -41,14 +41,7 @@ export function SheetHost({children}) {
     KeyboardController.dismiss();
     return new Promise(resolve => {
       const id = createId();
-      // The library lets Android's Back reach the navigator when it does not
-      // close the sheet. Its own listener registers later, so it runs first.
-      const backSubscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => true,
-      );
       const onClosed = result => {
-        backSubscription.remove();
         setSheets(current => current.filter(sheet => sheet.id !== id));
         resolve(result);
       };

@@ -1,16 +1,16 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {observer} from 'mobx-react';
 import {useRef, useState} from 'react';
-import {Pressable, ScrollView, useWindowDimensions, View} from 'react-native';
+import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {MAX_CAPO, MAX_TEMPO_BPM, MIN_TEMPO_BPM} from '../../formats/tabs/tab';
 import {countDroppedFrets} from '../../formats/tabs/tab_retuning';
 import {getTuningName} from '../../formats/tabs/tunings';
 import {CARD_MARGIN, TEXT_MARGIN, TOUCH_TARGET} from '../../theme/metrics';
 import {createStyleHook} from '../../theme/theme_context';
-import {MAX_COMPACT_FONT_SCALE} from '../../theme/typography';
 import {formatCount} from '../../utils/plural';
 import {AppText} from '../controls/app_text';
 import {AppTextInput} from '../controls/app_text_input';
+import {FieldError} from '../controls/field_error';
 import {Icon} from '../controls/icon';
 import {Menu} from '../controls/menu';
 import {Touchable} from '../controls/touchable';
@@ -19,7 +19,6 @@ import {useShowSheet} from '../sheets/sheet_host';
 import {TuningSheet} from './tuning_sheet';
 
 const TEMPO_DIGIT_COUNT = String(MAX_TEMPO_BPM).length;
-const TEMPO_DIGIT_WIDTH = 9;
 
 function formatCapo(capo) {
   return capo === 0 ? 'No capo' : `Capo ${capo}`;
@@ -91,31 +90,37 @@ function CapoPicker({editor, capo}) {
 function TempoField({value, hasError, ...inputProps}) {
   const styles = useStyles();
   const inputRef = useRef(null);
-  // A text input does not size itself to its content.
-  const fontScale = Math.min(
-    useWindowDimensions().fontScale,
-    MAX_COMPACT_FONT_SCALE,
-  );
-  const width = Math.max(value.length, 2) * TEMPO_DIGIT_WIDTH * fontScale;
   return (
     <Pressable
       accessible={false}
+      testID="input-target"
       style={styles.target}
       onPress={() => inputRef.current.focus()}>
       <View style={[styles.pill, hasError && styles.invalid]}>
-        <AppTextInput
-          ref={inputRef}
-          label="Tempo in beats per minute"
-          variant="secondary"
-          keyboardType="number-pad"
-          returnKeyType="done"
-          selectTextOnFocus
-          maxLength={TEMPO_DIGIT_COUNT + 1}
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          value={value}
-          style={[styles.tempo, {width}]}
-          {...inputProps}
-        />
+        <View>
+          {/* A text input does not size itself, so this invisible copy does. */}
+          <AppText
+            aria-hidden
+            variant="secondary"
+            isStrong
+            isCompact
+            style={styles.tempoSizer}>
+            {value.padEnd(2, '0')}
+          </AppText>
+          <AppTextInput
+            ref={inputRef}
+            label="Tempo in beats per minute"
+            variant="secondary"
+            keyboardType="number-pad"
+            returnKeyType="done"
+            selectTextOnFocus
+            maxLength={TEMPO_DIGIT_COUNT + 1}
+            isCompact
+            value={value}
+            style={styles.tempo}
+            {...inputProps}
+          />
+        </View>
         <AppText aria-hidden variant="secondary" isCompact>
           bpm
         </AppText>
@@ -163,14 +168,11 @@ export const TabSettings = observer(function TabSettings({editor}) {
         <CapoPicker editor={editor} capo={fields.capo} />
       </ScrollView>
       {hasError && (
-        <AppText
-          role="alert"
-          variant="secondary"
-          color="danger"
+        <FieldError
+          message={`Tempo goes from ${MIN_TEMPO_BPM} to ${MAX_TEMPO_BPM} bpm.`}
           isCompact
-          style={styles.error}>
-          {`Tempo goes from ${MIN_TEMPO_BPM} to ${MAX_TEMPO_BPM} bpm.`}
-        </AppText>
+          style={styles.error}
+        />
       )}
     </View>
   );
@@ -192,6 +194,12 @@ const useStyles = createStyleHook(colors => ({
     backgroundColor: colors.fill,
   },
   invalid: {borderColor: colors.danger},
-  tempo: {padding: 0, fontWeight: '600', textAlign: 'center'},
+  tempoSizer: {paddingHorizontal: 2, opacity: 0},
+  tempo: {
+    ...StyleSheet.absoluteFill,
+    padding: 0,
+    fontWeight: '600',
+    textAlign: 'center',
+  },
   error: {paddingHorizontal: TEXT_MARGIN},
 }));

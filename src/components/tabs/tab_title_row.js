@@ -5,7 +5,6 @@ import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
 import {findBarRange, MAX_NAME_LENGTH} from '../../formats/tabs/tab';
 import {CARD_MARGIN, TEXT_MARGIN, TOUCH_TARGET} from '../../theme/metrics';
-import {MAX_COMPACT_FONT_SCALE} from '../../theme/typography';
 import {AppTextInput} from '../controls/app_text_input';
 import {IconButton} from '../controls/icon_button';
 
@@ -40,7 +39,7 @@ export const TabTitleRow = observer(function TabTitleRow({editor, player}) {
         placeholder="Untitled tab"
         returnKeyType="done"
         maxLength={MAX_NAME_LENGTH}
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        isCompact
         value={draft.fields.name}
         onChangeText={name => editor.setName(name)}
         onFocus={() => editor.endEntry()}
@@ -63,11 +62,10 @@ export const TabTitleRow = observer(function TabTitleRow({editor, player}) {
         isFilled
         color="onAccent"
         background="accent"
-        accessibilityActions={[
-          {name: 'playFromBar', label: 'Play from the selected bar'},
-        ]}
-        onAccessibilityAction={playFromSelectedBar}
-        onLongPress={playFromSelectedBar}
+        longPressAction={{
+          label: 'Play from the selected bar',
+          onPress: playFromSelectedBar,
+        }}
         onPress={togglePlayback}
       />
     </View>

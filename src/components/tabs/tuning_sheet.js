@@ -1,14 +1,11 @@
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
-import {ScrollView} from 'react-native-actions-sheet';
 import {
   findTuningPreset,
   formatTuning,
   TUNING_PRESETS,
 } from '../../formats/tabs/tunings';
-import {Button} from '../controls/button';
 import {ListRow} from '../layout/list_row';
-import {SheetHeader} from '../sheets/sheet_header';
+import {ListSheet} from '../sheets/list_sheet';
 import {CustomTuningForm} from './custom_tuning_form';
 
 // An en space: the font's own space is too narrow to separate the names.
@@ -29,34 +26,27 @@ export function TuningSheet({tuning, onClose}) {
     );
   }
   return (
-    <>
-      <SheetHeader title="Tuning">
-        <Button label="Cancel" variant="quiet" onPress={() => onClose()} />
-      </SheetHeader>
-      <ScrollView contentContainerStyle={styles.list}>
-        {TUNING_PRESETS.map((preset, index) => (
-          <ListRow
-            key={preset.name}
-            title={preset.name}
-            subtitle={formatTuning(preset.tuning, NOTE_SEPARATOR)}
-            isChecked={preset === currentPreset}
-            isFirst={index === 0}
-            onPress={() => onClose(preset.tuning)}
-          />
-        ))}
+    <ListSheet title="Tuning" onCancel={onClose}>
+      {TUNING_PRESETS.map((preset, index) => (
         <ListRow
-          title="Custom"
-          subtitle={
-            currentPreset
-              ? 'Set each string’s pitch'
-              : formatTuning(tuning, NOTE_SEPARATOR)
-          }
-          isChecked={currentPreset ? undefined : true}
-          onPress={() => setIsCustomizing(true)}
+          key={preset.name}
+          title={preset.name}
+          subtitle={formatTuning(preset.tuning, NOTE_SEPARATOR)}
+          isChecked={preset === currentPreset}
+          isFirst={index === 0}
+          onPress={() => onClose(preset.tuning)}
         />
-      </ScrollView>
-    </>
+      ))}
+      <ListRow
+        title="Custom"
+        subtitle={
+          currentPreset
+            ? 'Set each string’s pitch'
+            : formatTuning(tuning, NOTE_SEPARATOR)
+        }
+        isChecked={currentPreset ? undefined : true}
+        onPress={() => setIsCustomizing(true)}
+      />
+    </ListSheet>
   );
 }
-
-const styles = StyleSheet.create({list: {paddingLeft: 4, paddingRight: 8}});

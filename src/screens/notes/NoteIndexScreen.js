@@ -1,11 +1,12 @@
-import {useFocusEffect} from '@react-navigation/native';
+import {useFocusEffect, useIsFocused} from '@react-navigation/native';
 import Mic from 'lucide-react-native/icons/mic';
 import Plus from 'lucide-react-native/icons/plus';
 import {observer} from 'mobx-react';
 import {useCallback} from 'react';
-import {BackHandler, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {IconButton} from '../../components/controls/icon_button';
+import {useAndroidBack} from '../../components/controls/use_android_back';
 import {LargeHeader} from '../../components/layout/large_header';
 import {Screen} from '../../components/layout/screen';
 import {Breadcrumb} from '../../components/notes/breadcrumb';
@@ -13,34 +14,18 @@ import {NoteList} from '../../components/notes/note_list';
 import {NoteListStatus} from '../../components/notes/note_list_status';
 import {NoteSearch} from '../../components/notes/note_search';
 import {useCreateNote} from '../../components/notes/use_create_note';
-import {useRecordIdea} from '../../components/recording/use_record_idea';
 import {useServices} from '../../components/services_context';
 import {getParentPath} from '../../utils/paths';
 
-/** Makes Android's Back go to the parent directory before it leaves the app. */
-function useBackToParent({directoryPath, selectDirectory}) {
-  useFocusEffect(
-    useCallback(() => {
-      if (directoryPath === '') {
-        return undefined;
-      }
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          selectDirectory(getParentPath(directoryPath));
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }, [directoryPath, selectDirectory]),
-  );
-}
-
 const NoteIndexHeader = observer(function NoteIndexHeader() {
-  const {noteListStore, locationStore} = useServices();
+  const {noteListStore, locationStore, recorderStore} = useServices();
   const {directoryPath, selectDirectory} = noteListStore;
   const createNote = useCreateNote();
-  const recordIdea = useRecordIdea();
+
+  useAndroidBack(useIsFocused() && directoryPath !== '', () =>
+    selectDirectory(getParentPath(directoryPath)),
+  );
+
   return (
     <>
       <LargeHeader title="Notes">
@@ -49,7 +34,7 @@ const NoteIndexHeader = observer(function NoteIndexHeader() {
           icon={Mic}
           color="text"
           background="fill"
-          onPress={() => recordIdea(directoryPath)}
+          onPress={() => recorderStore.startRecording({directoryPath})}
         />
         <IconButton
           label="New note"
@@ -74,7 +59,6 @@ export const NoteIndexScreen = observer(function NoteIndexScreen() {
   const isReady = noteStore.status === 'ready';
   const isSearchable = isReady && (directoryNotes.length > 0 || query !== '');
 
-  useBackToParent(noteListStore);
   useFocusEffect(
     useCallback(() => noteListStore.refreshToday(), [noteListStore]),
   );

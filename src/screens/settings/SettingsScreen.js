@@ -14,7 +14,7 @@ import {
 } from '../../components/settings/recording_quality_sheet';
 import {useImportActions} from '../../components/share/use_import_actions';
 import {useShowSheet} from '../../components/sheets/sheet_host';
-import {StorageLocationCard} from '../../components/storage/storage_location_card';
+import {StorageLocationSection} from '../../components/storage/storage_location_section';
 import {TuningSheet} from '../../components/tabs/tuning_sheet';
 import {getTuningName} from '../../formats/tabs/tunings';
 
@@ -44,9 +44,7 @@ export const SettingsScreen = observer(function SettingsScreen({navigation}) {
   return (
     <Screen header={<LargeHeader title="Settings" />}>
       <ScrollView contentContainerStyle={styles.content}>
-        <Section title="Storage location">
-          <StorageLocationCard />
-        </Section>
+        <StorageLocationSection />
         <Section title="Theme">
           <Card style={styles.themeCard}>
             <SegmentedControl

@@ -1,4 +1,6 @@
 // What a user does in the preview. A name is an accessibility label or a RegExp.
+import assert from 'node:assert/strict';
+import {waitUntil} from './wait_until.mjs';
 
 export function getButton(scope, name) {
   return scope.getByRole('button', {name, exact: true});
@@ -32,17 +34,64 @@ export async function typeAtEnd(page, text) {
   await page.keyboard.type(text);
 }
 
+export async function createNote(page, title) {
+  await pressButtons(page, 'New note');
+  await page.locator('[aria-label=Title]:focus').waitFor();
+  await page.keyboard.type(`${title}\n`);
+  await waitForCaret(page);
+}
+
+export function openNote(page, title) {
+  return pressButtons(page, new RegExp(`^${title},`));
+}
+
+export async function swipeRowLeft(page, name) {
+  await getButton(page, name).hover();
+  const {x, y, width, height} = await getButton(page, name).boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width / 8, y + height / 2, {steps: 8});
+  await page.mouse.up();
+}
+
+export function getOption(page, name) {
+  return page.getByRole('radio', {name, exact: true});
+}
+
+/** Waits for a move to end: its option is then checked and enabled again. */
+export function waitForLocation(page, name) {
+  return page
+    .getByRole('radio', {name, checked: true, disabled: false})
+    .waitFor();
+}
+
+/** Switches to iCloud from any bottom tab, and ends in Settings. */
+export async function moveToICloud(page) {
+  await openBottomTab(page, 'Settings');
+  await getOption(page, 'iCloud').click();
+  await pressButtons(page, 'Move files');
+  await waitForLocation(page, 'iCloud');
+}
+
 export async function loadSampleNotes({page, pressControl}) {
   await page.getByText('No notes yet').waitFor();
   await pressControl('Load sample notes');
   await getButton(page, /^Kettle on at Five,/).waitFor();
 }
 
-/** Records into the open note until the sheet's timer reaches `seconds` (1 to 9). */
+export async function readElapsedSeconds(page) {
+  const text = await page.getByRole('timer').textContent();
+  const [minutes, seconds] = text.split(':').map(Number);
+  return minutes * 60 + seconds;
+}
+
+export function waitForElapsedSeconds(page, seconds) {
+  return waitUntil(async () =>
+    assert.ok((await readElapsedSeconds(page)) >= seconds),
+  );
+}
+
+/** Starts to record into the open note, and waits until the timer reaches `seconds`. */
 export async function startRecording(page, seconds) {
   await pressButtons(page, 'Record');
-  await page
-    .getByRole('timer')
-    .filter({hasText: new RegExp(`0:0[${seconds}-9]|0:[1-5]`)})
-    .waitFor();
+  await waitForElapsedSeconds(page, seconds);
 }

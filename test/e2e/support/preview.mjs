@@ -41,8 +41,13 @@ export async function openPreview(
   });
   const page = await context.newPage();
   const pageErrors = [];
+  const consoleErrors = [];
   const requestUrls = [];
   page.on('pageerror', error => pageErrors.push(error));
+  page.on(
+    'console',
+    message => message.type() === 'error' && consoleErrors.push(message.text()),
+  );
   context.on('request', request => requestUrls.push(request.url()));
   const [url] = server.resolvedUrls.local;
   await page.goto(url + query);
@@ -54,6 +59,7 @@ export async function openPreview(
     iCloud,
     shareSheet,
     pageErrors,
+    consoleErrors,
     requestUrls,
     /** Presses a preview control, which is hidden at phone width. */
     pressControl: text =>

@@ -1,14 +1,14 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {ServicesContext} from '../../../src/components/services_context';
-import {StorageLocationCard} from '../../../src/components/storage/storage_location_card';
+import {StorageLocationSection} from '../../../src/components/storage/storage_location_section';
 import {holdOperation} from '../../support/fs_interception';
 import {createICloudApp} from '../../support/icloud_app';
 
-async function renderCard(options) {
+async function renderSection(options) {
   const app = await createICloudApp({location: 'local', ...options});
   render(
     <ServicesContext.Provider value={app.services}>
-      <StorageLocationCard />
+      <StorageLocationSection />
     </ServicesContext.Provider>,
   );
   return app;
@@ -27,20 +27,20 @@ const pressOption = name =>
   runUntilIdle(() => fireEvent.press(getOption(name)));
 
 it('disables iCloud while it is unavailable', async () => {
-  await renderCard({isICloudAvailable: false});
+  await renderSection({isICloudAvailable: false});
 
   expect(getOption('iCloud')).toBeDisabled();
   expect(getOption('This iPhone')).toBeChecked();
 });
 
 it('has no iCloud option on Android', async () => {
-  await renderCard({platform: 'android'});
+  await renderSection({platform: 'android'});
 
   expect(screen.getByRole('radio')).toHaveAccessibleName('On this phone');
 });
 
 it('switches without a prompt when there are no files', async () => {
-  const {device} = await renderCard();
+  const {device} = await renderSection();
 
   await pressOption('iCloud');
 
@@ -53,7 +53,7 @@ it.each([
   ['Switch without moving', 'iCloud', []],
   ['Move files', 'iCloud', ['a.md']],
 ])('follows the answer %s', async (answer, checkedOption, iCloudPaths) => {
-  const {device, iCloudFiles} = await renderCard({files: {'a.md': 'a'}});
+  const {device, iCloudFiles} = await renderSection({files: {'a.md': 'a'}});
   await pressOption('iCloud');
 
   await runUntilIdle(() => device.Alert.pressButton(answer));
@@ -63,7 +63,7 @@ it.each([
 });
 
 it('warns that other devices lose the files when leaving iCloud', async () => {
-  const {device} = await renderCard({
+  const {device} = await renderSection({
     location: 'icloud',
     iCloudFiles: {'a.md': 'a'},
   });
@@ -74,7 +74,7 @@ it('warns that other devices lose the files when leaving iCloud', async () => {
 });
 
 it('disables both options, during a move', async () => {
-  const {device} = await renderCard({files: {'a.md': 'a', 'b.md': 'b'}});
+  const {device} = await renderSection({files: {'a.md': 'a', 'b.md': 'b'}});
   holdOperation(device.fs, 'moveFile');
   await pressOption('iCloud');
 
@@ -84,7 +84,7 @@ it('disables both options, during a move', async () => {
 });
 
 it('stays on iCloud when the user cancels during the download', async () => {
-  const {device, files} = await renderCard({
+  const {device, files} = await renderSection({
     location: 'icloud',
     iCloudFiles: {'a.md': 'a', 'b.md': 'b'},
     evictedPaths: ['a.md'],
