@@ -69,8 +69,12 @@ export function BrowserEnrichedTextInput({
     });
   }
 
+  // A mouse sends no touch, and a checkbox reports its change before the focus.
   return (
-    <div ref={containerRef} onPasteCapture={pastePlainText}>
+    <div
+      ref={containerRef}
+      onMouseDown={inputProps.onFocus}
+      onPasteCapture={pastePlainText}>
       <EnrichedTextInput
         {...inputProps}
         ref={attachHandle}

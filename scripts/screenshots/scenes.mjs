@@ -9,6 +9,7 @@ import {
   startRecording,
   swipeRowLeft,
   typeAtEnd,
+  waitForElapsedSeconds,
 } from '../../test/e2e/support/actions.mjs';
 
 const MISSING_ID = '11111111-1111-4111-8111-111111111111';
@@ -135,6 +136,14 @@ export const SCENES = {
   directories: withSamples(page => openBottomTab(page, 'Folders')),
   directories_empty: {prepare: page => openBottomTab(page, 'Folders')},
   new_note: {prepare: page => pressButtons(page, 'New note')},
+  recorded_idea: {
+    async prepare(page) {
+      await pressButtons(page, 'Record an idea');
+      await waitForElapsedSeconds(page, 2);
+      await pressButtons(page, 'Stop');
+      await getButton(page, 'Play Recording').waitFor();
+    },
+  },
   editor: inSong(page => pressButtons(page, 'Loop', 'Play Verse melody')),
   editor_unavailable_media: {
     options: {files: LONG_TITLE_FILES},

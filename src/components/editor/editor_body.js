@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react';
 import {useEffect, useRef, useState} from 'react';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardEvents,
@@ -12,6 +12,7 @@ import {TEXT_STYLES} from '../../theme/typography';
 import {ChipViewportProvider, useChipViewport} from '../playback/chip_viewport';
 import {PlayerBar} from '../playback/player_bar';
 import {FormatToolbar} from './format_toolbar';
+import {NoteEnd} from './note_end';
 import {NoteSections} from './note_sections';
 import {SectionMounter} from './section_mounter';
 import {TitleField} from './title_field';
@@ -90,16 +91,7 @@ export const EditorBody = observer(function EditorBody({
           contentContainerStyle={styles.content}>
           <TitleField editor={editor} shouldFocus={shouldFocusTitle} />
           <NoteSections editor={editor} sectionMounter={sectionMounter} />
-          {isReadMode ? (
-            <View style={styles.end} />
-          ) : (
-            <Pressable
-              role="button"
-              aria-label="Continue writing"
-              onPress={() => editor.text.focusEnd()}
-              style={styles.end}
-            />
-          )}
+          <NoteEnd editor={editor} />
         </KeyboardAwareScrollView>
       </View>
       <KeyboardStickyView offset={{opened: bottom}}>
@@ -120,6 +112,5 @@ export const EditorBody = observer(function EditorBody({
 const useStyles = createStyleHook(colors => ({
   viewport: {flex: 1},
   content: {flexGrow: 1},
-  end: {flexGrow: 1, minHeight: 120},
   bars: {backgroundColor: colors.surface},
 }));

@@ -93,6 +93,19 @@ describe('read mode', () => {
     ]);
   });
 
+  it('opens the link of a checklist item through an accessibility action', async () => {
+    const {device} = await renderEditorScreen(
+      '- [ ] [capo](https://a.example)',
+    );
+    await press('Read mode');
+    const item = screen.getByRole('checkbox');
+    const [{name: actionName}] = item.props.accessibilityActions;
+
+    fireEvent(item, 'accessibilityAction', {nativeEvent: {actionName}});
+
+    expect(device.Linking.openedUrls).toEqual(['https://a.example']);
+  });
+
   it('opens nothing for a javascript: link', async () => {
     const {device} = await renderEditorScreen('[x](javascript:alert(1))');
     await press('Read mode');

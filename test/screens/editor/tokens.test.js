@@ -212,3 +212,9 @@ it('renders no input again for a keystroke', async () => {
 
   expect(getRenderCounts()).toEqual(renderCounts);
 });
+
+it('invites writing below a note that has only a recording', async () => {
+  await renderWithRecording(MARKER);
+
+  expect(screen.getByText('Start writing')).toBeOnTheScreen();
+});
