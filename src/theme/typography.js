@@ -1,6 +1,6 @@
 // PostScript names. iOS resolves each to its family and then picks the weight;
 // MainApplication.kt registers the same names on Android.
-export const FONT_FAMILIES = {
+const FONT_FAMILIES = {
   serif: 'SourceSerif4-Semibold',
   sans: 'SourceSans3-Regular',
   mono: 'SourceCodePro-Semibold',

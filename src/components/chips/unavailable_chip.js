@@ -28,14 +28,18 @@ const STATUS_CONTENT = {
   damaged: {
     title: 'Can’t open this file',
     icon: TriangleAlert,
-    retryLabel: 'Retry',
+    retryLabel: 'Try again',
   },
   'not-downloaded': {
     title: 'In iCloud',
     icon: CloudDownload,
     retryLabel: 'Download',
   },
-  offline: {title: 'Not downloaded yet', icon: CloudOff, retryLabel: 'Retry'},
+  offline: {
+    title: 'Not downloaded yet',
+    icon: CloudOff,
+    retryLabel: 'Try again',
+  },
 };
 
 /**

@@ -40,7 +40,10 @@ function createBannerActions(services, {pending, cause}) {
     {label: 'Share file', onPress: shareAudio},
     cause === 'unplayable'
       ? {label: 'Delete', onPress: deleteAudio}
-      : {label: 'Retry', onPress: () => pendingRecordingStore.save(pending)},
+      : {
+          label: 'Try again',
+          onPress: () => pendingRecordingStore.save(pending),
+        },
   ];
 }
 

@@ -64,18 +64,18 @@ it('opens the system settings from the microphone explanation', async () => {
   expect(device.Linking.openSettingsCount).toBe(1);
 });
 
-it('offers Retry after a failed save', async () => {
+it('offers "Try again" after a failed save', async () => {
   const {device, files} = await recordFor(2000);
   device.fs.intercept = failWrites;
   await press('Stop');
   await advanceTime(SHEET_CLOSE_MS);
 
   device.fs.intercept = null;
-  await press('Retry');
+  await press('Try again');
   await advanceTime(SHEET_CLOSE_MS);
 
   expect(files.readText(NOTE_PATH)).toMatch('{{audio:');
-  expect(screen.queryByRole('button', {name: 'Retry'})).toBeNull();
+  expect(screen.queryByRole('button', {name: 'Try again'})).toBeNull();
 });
 
 it('opens the new note of a recorded idea', async () => {
