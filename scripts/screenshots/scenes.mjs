@@ -66,6 +66,10 @@ async function chooseRowAction(page, name) {
 
 const ON_ICLOUD = {query: '?icloud=available'};
 
+function waitForToastToClose(page) {
+  return page.getByText('Moved to iCloud.').waitFor({state: 'hidden'});
+}
+
 /** A scene that starts in the list, offline, with a note that is only in iCloud. */
 function withUndownloadedNote(prepare) {
   return {
@@ -77,7 +81,7 @@ function withUndownloadedNote(prepare) {
       iCloud.write('Tide.md', `Low water at six\n{{audio:${MISSING_ID}}}\n`);
       await pressControl('iCloud offline');
       await pressControl('Return to the foreground');
-      await pressButtons(page, 'Moved to iCloud.');
+      await waitForToastToClose(page);
       await openBottomTab(page, 'Notes');
       await getButton(page, /^Ferry,/).waitFor();
       await prepare(page);
@@ -186,7 +190,7 @@ export const SCENES = {
     chooseMenuItem(page, 'Share', 'Recording or tab'),
   ),
   share_progress: inSong(async page => {
-    await suspendVolumeCalls(page, 'appendFile');
+    await suspendVolumeCalls(page, 'readFile');
     await chooseMenuItem(page, 'Share', 'Zip with media');
     await page.getByRole('dialog').waitFor();
   }),
@@ -224,6 +228,7 @@ export const SCENES = {
   ),
   icloud_lost: inSettings(async (page, app) => {
     await moveToICloud(page);
+    await waitForToastToClose(page);
     await app.pressControl('iCloud available');
     await page.getByRole('alert').last().waitFor();
   }, ON_ICLOUD),

@@ -83,7 +83,7 @@ export const TitleField = observer(function TitleField({editor, shouldFocus}) {
 const styles = StyleSheet.create({
   field: {paddingHorizontal: TEXT_MARGIN},
   // One line with this padding is a 44 pt target.
-  title: {paddingTop: 8, paddingBottom: 2},
+  title: {paddingTop: 6, paddingBottom: 4},
   sizer: {opacity: 0},
   input: {
     ...StyleSheet.absoluteFill,

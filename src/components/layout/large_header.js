@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {CARD_MARGIN, TEXT_MARGIN} from '../../theme/metrics';
+import {CARD_MARGIN, HEADER_HEIGHT, TEXT_MARGIN} from '../../theme/metrics';
 import {AppText} from '../controls/app_text';
 
 /** The header of a top-level screen, with `children` as its buttons. */
@@ -21,13 +21,13 @@ export function LargeHeader({title, children}) {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 56,
-    paddingTop: 12,
+    minHeight: HEADER_HEIGHT,
+    paddingTop: 8,
     paddingLeft: TEXT_MARGIN,
     paddingRight: CARD_MARGIN,
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: 8,
   },
-  title: {flex: 1},
+  title: {flex: 1, paddingTop: 2},
 });

@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import {StyleSheet, View} from 'react-native';
-import {TOUCH_TARGET} from '../../theme/metrics';
+import {HEADER_HEIGHT, TOUCH_TARGET} from '../../theme/metrics';
 import {AppText} from '../controls/app_text';
 import {Icon} from '../controls/icon';
 import {Touchable} from '../controls/touchable';
@@ -32,7 +32,8 @@ export function NavigationBackButton({title, onPress}) {
 
 const styles = StyleSheet.create({
   bar: {
-    height: 52,
+    height: HEADER_HEIGHT,
+    marginBottom: 4,
     paddingHorizontal: 8,
     flexDirection: 'row',
     alignItems: 'center',

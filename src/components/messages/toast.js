@@ -3,6 +3,7 @@ import {observer} from 'mobx-react';
 import {useEffect} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {HEADER_HEIGHT} from '../../theme/metrics';
 import {createStyleHook} from '../../theme/theme_context';
 import {AppText} from '../controls/app_text';
 import {Icon} from '../controls/icon';
@@ -56,7 +57,7 @@ const useStyles = createStyleHook(colors => ({
     left: 8,
     right: 8,
     zIndex: 2,
-    minHeight: 56,
+    minHeight: HEADER_HEIGHT,
     paddingVertical: 10,
     paddingHorizontal: 16,
     flexDirection: 'row',

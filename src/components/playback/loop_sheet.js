@@ -19,7 +19,8 @@ import {LoopButton, PlayButton} from './transport_buttons';
 const MARKER_LABELS = {startMs: 'Loop start', endMs: 'Loop end'};
 
 function describeLoop({isLoopEnabled, durationMs}, region) {
-  const length = `${formatLoopLength(region)} of ${formatLength(durationMs)}`;
+  const isWhole = region.startMs === 0 && region.endMs === durationMs;
+  const length = `${isWhole ? 'all' : formatLoopLength(region)} of ${formatLength(durationMs)}`;
   return isLoopEnabled ? `Looping ${length}` : `Loop is off · ${length}`;
 }
 

@@ -1,4 +1,5 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
+import {BackHandler} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {Button} from '../../../src/components/controls/button';
 import {
@@ -65,4 +66,18 @@ it('shows the error of a rejected value beside the field', async () => {
   await pressButton('Save');
 
   expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
+});
+
+it('consumes Android’s Back while a sheet is not dismissible', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  render(
+    <GestureHandlerRootView>
+      <Sheet isOpen isDismissible={false} />
+    </GestureHandlerRootView>,
+  );
+  await advanceTime(1000);
+
+  const results = addListener.mock.calls.map(([, pressBack]) => pressBack());
+
+  expect(results).toContain(true);
 });

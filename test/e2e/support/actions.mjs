@@ -48,8 +48,11 @@ export function openNote(page, title) {
 export async function swipeRowLeft(page, name) {
   await getButton(page, name).hover();
   const {x, y, width, height} = await getButton(page, name).boundingBox();
-  await page.mouse.down();
-  await page.mouse.move(x + width / 8, y + height / 2, {steps: 8});
+  // Sent together, since a pause after the press would make it a long press.
+  await Promise.all([
+    page.mouse.down(),
+    page.mouse.move(x + width / 8, y + height / 2, {steps: 8}),
+  ]);
   await page.mouse.up();
 }
 
