@@ -2,6 +2,7 @@ import {fireEvent, render, screen} from '@testing-library/react-native';
 import {BackHandler} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {Button} from '../../../src/components/controls/button';
+import {Sheet} from '../../../src/components/sheets/sheet';
 import {
   SheetHost,
   useShowSheet,
